@@ -1,0 +1,104 @@
+import type { Change } from '../model/changes';
+import type { SyncRecord } from '../model/records';
+import { DEFAULTS, REQUIRED } from '../model/defaults';
+import { isLive } from '../model/records';
+import { groupOf } from './field-groups';
+import { ChangeRefused } from './protocol';
+import { settleTask } from './settle-task';
+
+/** When each field group was last set, in milliseconds. A group that is absent yields to any edit. */
+export type Stamps = Record<string, number>;
+export type Stamped<R extends SyncRecord = SyncRecord> = { record: R; stamps: Stamps };
+
+type Fields = Record<string, unknown>;
+
+/** The required fields of these entities are their identity, from which their id is derived. */
+const FIXED_IDENTITY: readonly string[] = ['tag', 'taskTag', 'habitCheck'];
+
+function byGroup({ createdAt: _, ...fields }: Fields): Map<string, Fields> {
+  const groups = new Map<string, Fields>();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== undefined)
+      groups.set(groupOf(name), { ...groups.get(groupOf(name)), [name]: value });
+  }
+  return groups;
+}
+
+function touched(record: SyncRecord, { updatedAt }: Change): SyncRecord {
+  return updatedAt > record.updatedAt ? { ...record, updatedAt } : record;
+}
+
+function withFields(record: SyncRecord, fields: Fields, change: Change): SyncRecord {
+  const next = { ...touched(record, change), ...fields } as SyncRecord;
+  if (next.entity === 'category' && next.isInbox && !isLive(next))
+    throw new ChangeRefused('inbox_protected', 'The Inbox cannot be deleted');
+  return next.entity === 'task' ? settleTask(next, fields, change) : next;
+}
+
+function makeRecord(change: Change, userId: string): Stamped {
+  const { entity, id, updatedAt } = change;
+  if (entity === 'user' || entity === 'settings')
+    throw new ChangeRefused('unknown_record', 'id: Must be the id of the signed-in user');
+  const given: Fields = change.fields;
+  const missing = REQUIRED[entity].find(name => given[name] === undefined);
+  if (missing)
+    throw new ChangeRefused('unknown_record', `fields.${missing}: Required, as there is no such ${entity} yet`);
+  const groups = byGroup(given);
+  const frame = { entity, id, version: 0, createdAt: given.createdAt ?? updatedAt, updatedAt, deletedAt: null };
+  const blank = { ...frame, ...DEFAULTS[entity]({ userId, at: updatedAt }, given) } as SyncRecord;
+  // What `create` writes is only a starting point: an edit wins over it whichever was made first.
+  const stamped = change.create ? ['deletedAt'] : [...groups.keys()];
+  return {
+    record: withFields(blank, Object.assign({}, ...groups.values()), change),
+    stamps: Object.fromEntries(stamped.map(group => [group, Date.parse(updatedAt)])),
+  };
+}
+
+function createAgain(current: Stamped, change: Change): Stamped {
+  const { record, stamps } = current;
+  const stamp = Date.parse(change.updatedAt);
+  if (stamp <= (stamps.deletedAt ?? 0) || (record.entity === 'task' && record.removal === 'trash'))
+    return current;
+  // Noted on a live record too, so that an earlier removal still on its way does not win.
+  const raised = { ...stamps, deletedAt: stamp };
+  if (isLive(record))
+    return { record: touched(record, change), stamps: raised };
+  const unedited = [...byGroup(change.fields)].filter(([group]) => !(group in stamps)).map(([, fields]) => fields);
+  return { record: withFields(record, Object.assign({}, ...unedited, { deletedAt: null }), change), stamps: raised };
+}
+
+function wins({ record, stamps }: Stamped, [group, fields]: [string, Fields], stamp: number): boolean {
+  if (fields.removal === 'undo' && record.entity === 'task' && !record.pristine)
+    return false;
+  if (FIXED_IDENTITY.includes(record.entity) && group !== 'deletedAt')
+    return false;
+  if (stamp !== stamps[group])
+    return stamp > (stamps[group] ?? 0);
+  // A tie goes to the greater value, so the order in which changes arrive does not matter.
+  const names = Object.keys(fields).sort();
+  const valuesIn = (source: Fields): string => JSON.stringify(names.map(name => source[name]));
+  return valuesIn(fields) > valuesIn(record);
+}
+
+function update(current: Stamped, change: Change): Stamped {
+  const stamp = Date.parse(change.updatedAt);
+  const won = [...byGroup(change.fields)].filter(group => wins(current, group, stamp));
+  if (won.length === 0)
+    return current;
+  return {
+    record: withFields(current.record, Object.assign({}, ...won.map(([, fields]) => fields)), change),
+    stamps: { ...current.stamps, ...Object.fromEntries(won.map(([group]) => [group, stamp])) },
+  };
+}
+
+/**
+ * Applies a change field by field, the later stamp winning each. Returns `current` itself when the change
+ * does nothing, as it does the second time it is sent. Throws `ChangeRefused` for one that cannot apply.
+ */
+export function mergeChange(current: Stamped | undefined, change: Change, userId: string): Stamped {
+  if (!current)
+    return makeRecord(change, userId);
+  if (current.record.entity === 'task' && current.record.removal === 'erased')
+    return current;
+  return change.create ? createAgain(current, change) : update(current, change);
+}

@@ -1,0 +1,61 @@
+import type { Change } from '../model/changes';
+import type { Planner } from '../model/planner';
+import type { Entity, SyncRecord } from '../model/records';
+import { keyOf } from '../model/changes';
+import { groupBy } from '../model/group-by';
+import { EMPTY_PLANNER, withRecords } from '../model/planner';
+import { mergeChange } from './merge';
+import { ChangeRefused } from './protocol';
+
+type Target = { entity: Entity; id: string };
+
+/** What a device shows: the records as the server last sent them, with unsent changes laid on top. */
+export class Replica {
+  planner: Planner = EMPTY_PLANNER;
+  private readonly confirmed = new Map<string, SyncRecord>();
+
+  constructor(private readonly userId: string) {}
+
+  /** Lays new changes over what is shown. */
+  overlay(changes: Change[]): void {
+    this.show(changes, changes, ({ entity, id }) => this.planner[entity].get(id));
+  }
+
+  /** Takes the server's records, and works out again those and `alsoAffected` under the changes still unsent. */
+  rebase(records: SyncRecord[], alsoAffected: Target[], unsent: Change[]): void {
+    const newer = records.filter((record) => {
+      const key = keyOf(record);
+      const isNewer = record.version > (this.confirmed.get(key)?.version ?? 0);
+      if (isNewer)
+        this.confirmed.set(key, record);
+      return isNewer;
+    });
+    this.show([...newer, ...alsoAffected], unsent, target => this.confirmed.get(keyOf(target)));
+  }
+
+  private show(targets: Target[], changes: Change[], baseOf: (target: Target) => SyncRecord | undefined): void {
+    const changesByKey = groupBy(changes, keyOf);
+    const shown: SyncRecord[] = [];
+    const dropped: Target[] = [];
+    for (const [key, target] of new Map(targets.map(each => [keyOf(each), each]))) {
+      const record = (changesByKey.get(key) ?? []).reduce(this.apply, baseOf(target));
+      if (record)
+        shown.push(record);
+      else
+        dropped.push(target);
+    }
+    this.planner = withRecords(this.planner, shown, dropped);
+  }
+
+  private readonly apply = (record: SyncRecord | undefined, change: Change): SyncRecord | undefined => {
+    try {
+      return mergeChange(record && { record, stamps: {} }, change, this.userId).record;
+    }
+    catch (error) {
+      // The server has the last word, and tells the user if it refuses the change too.
+      if (error instanceof ChangeRefused)
+        return record;
+      throw error;
+    }
+  };
+}

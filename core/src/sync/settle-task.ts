@@ -1,0 +1,46 @@
+import type { Change, FieldsOf } from '../model/changes';
+import type { Task } from '../model/records';
+import { ChangeRefused } from './protocol';
+
+const TOMBSTONE = {
+  title: '',
+  notes: '',
+  status: 'todo',
+  priority: 0,
+  dueDate: null,
+  dueTime: null,
+  allDay: false,
+  repeatRule: null,
+  reminderOffsets: [],
+  ignoreQuietHours: false,
+  nagMinutes: null,
+  reminderFailedAt: null,
+  completedAt: null,
+  removal: 'erased',
+} satisfies Partial<Task>;
+
+export function tombstoneOf(task: Task): Task {
+  return { ...task, ...TOMBSTONE };
+}
+
+/** Makes the fields that depend on each other agree again, after `written` went into the task. */
+export function settleTask(task: Task, written: FieldsOf<'task'>, change: Change): Task {
+  const removal = task.deletedAt === null || (written.deletedAt && !written.removal) ? null : task.removal;
+  if (removal === 'erased')
+    return tombstoneOf(task);
+  if (task.dueDate === null && written.repeatRule)
+    throw new ChangeRefused('repeat_needs_date', 'fields.repeatRule: A repeat needs a dueDate');
+  if (task.dueDate === null && written.dueTime)
+    throw new ChangeRefused('invalid', 'fields.dueTime: A time needs a dueDate');
+  const dueTime = task.dueDate === null || written.allDay ? null : task.dueTime;
+  return {
+    ...task,
+    removal,
+    dueTime,
+    allDay: task.dueDate !== null && dueTime === null,
+    repeatRule: task.dueDate === null ? null : task.repeatRule,
+    reminderOffsets: written.reminderOffsets ? [...new Set(written.reminderOffsets)] : task.reminderOffsets,
+    completedAt: task.status === 'done' ? task.completedAt ?? change.updatedAt : null,
+    pristine: change.create === true || (task.pristine && written.removal === 'undo'),
+  };
+}

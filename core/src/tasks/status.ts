@@ -1,0 +1,104 @@
+import type { Edit, FieldsOf } from '../model/changes';
+import type { Planner } from '../model/planner';
+import type { Day, Status, Task } from '../model/records';
+import { successorId } from '../model/ids';
+import { todayOf } from '../model/planner';
+import { isLive } from '../model/records';
+import { daysBetween, plusDays } from '../time/days';
+import { editTask } from './edit';
+import { subtasksOf } from './queries';
+import { anchored, nextOccurrence } from './repeat-dates';
+import { formatRepeat, parseRepeat } from './repeat-rule';
+import { addTag, removeTag, tagsOf } from './tags';
+
+type NextTurn = { dueDate: Day; repeatRule: string; shiftDays: number };
+
+function nextTurn({ repeatRule, dueDate }: Task, today: Day): NextTurn | null {
+  const repeat = repeatRule === null ? null : parseRepeat(repeatRule);
+  if (repeat === null || dueDate === null)
+    return null;
+  const series = anchored(repeat, dueDate);
+  const next = nextOccurrence(series, dueDate, today);
+  return next === null ? null : { dueDate: next, repeatRule: formatRepeat(series), shiftDays: daysBetween(dueDate, next) };
+}
+
+function withdraw(task: Task, now: Date): Edit[] {
+  return editTask(task.id, { deletedAt: now.toISOString(), removal: 'undo' });
+}
+
+const CARRIED_OVER = [
+  'categoryId',
+  'parentId',
+  'title',
+  'notes',
+  'priority',
+  'dueTime',
+  'repeatRule',
+  'reminderOffsets',
+  'ignoreQuietHours',
+  'nagMinutes',
+  'sortIndex',
+] as const;
+
+function copyForward(planner: Planner, task: Task, differences: FieldsOf<'task'>): Edit[] {
+  const id = successorId(task.id);
+  const kept: FieldsOf<'task'> = Object.fromEntries(CARRIED_OVER.map(name => [name, task[name]]));
+  return [
+    { entity: 'task', id, create: true, fields: { ...kept, ...differences } },
+    ...tagsOf(planner, task.id).flatMap(tag => addTag(planner, id, tag.name)),
+  ];
+}
+
+/** A withdrawn instance comes back as it was made, so it has to lose what its predecessor has lost since. */
+function dropStaleParts(planner: Planner, task: Task, now: Date): Edit[] {
+  const id = successorId(task.id);
+  const tags = tagsOf(planner, task.id);
+  const subtaskIds = new Set(subtasksOf(planner, task.id).map(subtask => successorId(subtask.id)));
+  return [
+    ...tagsOf(planner, id).filter(tag => !tags.includes(tag)).flatMap(tag => removeTag(planner, { taskId: id, tagId: tag.id }, now)),
+    ...[...planner.task.values()].filter(each => each.parentId === id && !subtaskIds.has(each.id)).flatMap(each => withdraw(each, now)),
+  ];
+}
+
+function makeSuccessor(planner: Planner, task: Task, now: Date): Edit[] {
+  const turn = nextTurn(task, todayOf(planner, now));
+  const id = successorId(task.id);
+  const existing = planner.task.get(id);
+  if (!turn || (existing && existing.removal !== 'undo'))
+    return [];
+  return [
+    ...copyForward(planner, task, { dueDate: turn.dueDate, repeatRule: turn.repeatRule }),
+    ...subtasksOf(planner, task.id).flatMap(subtask => copyForward(planner, subtask, {
+      parentId: id,
+      dueDate: subtask.dueDate && plusDays(subtask.dueDate, turn.shiftDays),
+    })),
+    ...existing ? dropStaleParts(planner, task, now) : [],
+  ];
+}
+
+function withdrawSuccessor(planner: Planner, task: Task, now: Date): Edit[] {
+  const successor = planner.task.get(successorId(task.id));
+  if (!successor || !isLive(successor))
+    return [];
+  const family = [successor, ...subtasksOf(planner, successor.id)];
+  const tagNames = (each: Task): string => tagsOf(planner, each.id).map(tag => tag.name).join(' ');
+  const untouched = family.every(each => each.pristine) && tagNames(successor) === tagNames(task);
+  return untouched ? withdraw(successor, now) : [];
+}
+
+/** Completing a repeat makes its next instance; reopening takes that back unless someone has touched it. */
+export function setStatus(planner: Planner, { task, status }: { task: Task; status: Status }, now: Date): Edit[] {
+  if (status === task.status)
+    return [];
+  if (status === 'done')
+    return [...editTask(task.id, { status, completedAt: now.toISOString() }), ...makeSuccessor(planner, task, now)];
+  const withdrawal = task.status === 'done' ? withdrawSuccessor(planner, task, now) : [];
+  return [...editTask(task.id, { status, completedAt: null }), ...withdrawal];
+}
+
+/** Moves a repeat on to its next day without counting a completion. Empty if the series has no next day. */
+export function skipOccurrence(planner: Planner, task: Task, now: Date): Edit[] {
+  const today = todayOf(planner, now);
+  const turn = nextTurn(task, task.dueDate !== null && task.dueDate > today ? task.dueDate : today);
+  return turn ? editTask(task.id, { dueDate: turn.dueDate, dueTime: task.dueTime, repeatRule: turn.repeatRule }) : [];
+}
