@@ -1,0 +1,26 @@
+import type { Deps } from '../services/deps';
+import type { Api } from './api';
+import { LIMITS } from '@pora/core/model/limits';
+import { z } from 'zod';
+import { exchange } from '../services/sync/exchange';
+import { waitForChange } from '../services/sync/wait-for-change';
+
+export function syncRoutes(api: Api, deps: Deps): void {
+  api.post('/sync', {
+    bodyLimit: 4 * LIMITS.pushCharacters,
+    schema: {
+      body: z.object({
+        cursor: z.int().min(0),
+        changes: z.array(z.looseObject({})).max(LIMITS.changesPerPush),
+      }),
+    },
+  }, request => exchange(deps, request.caller.userId, request.body));
+
+  api.get('/sync/wait', {
+    schema: { querystring: z.object({ cursor: z.coerce.number().int().min(0) }) },
+  }, async (request, reply) => {
+    const hungUp = new AbortController();
+    reply.raw.once('close', () => hungUp.abort());
+    return { changed: await waitForChange(deps, { ...request.caller, ...request.query }, hungUp.signal) };
+  });
+}

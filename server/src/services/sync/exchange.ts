@@ -1,0 +1,36 @@
+import type { Change } from '@pora/core/model/changes';
+import type { Rejection, SyncReply } from '@pora/core/sync/protocol';
+import type { Deps } from '../deps';
+import { changeSchema, describeIssues } from '@pora/core/model/schemas';
+import { ChangeRefused } from '@pora/core/sync/protocol';
+import { pullNamed, pullPage } from './pull';
+import { writePlanner } from './write-planner';
+
+/** Each change is checked on its own, so that a bad one is rejected alone. */
+export type UncheckedSync = { cursor: number; changes: Record<string, unknown>[] };
+
+const echo = (value: unknown): string | null => typeof value === 'string' ? value.slice(0, 100) : null;
+
+function check(raw: unknown): Change | ChangeRefused {
+  const result = changeSchema.safeParse(raw);
+  return result.success ? result.data : new ChangeRefused('invalid', describeIssues(result.error));
+}
+
+/** `POST /sync`: takes a device's changes and answers with what that device has not seen. */
+export async function exchange(deps: Deps, userId: string, request: UncheckedSync): Promise<SyncReply> {
+  const checked = request.changes.map(check);
+  const changes = checked.filter((each): each is Change => !(each instanceof ChangeRefused));
+  const refused = changes.length > 0 ? await writePlanner(deps, userId, writer => writer.apply(changes)) : undefined;
+
+  const rejected = checked.flatMap((each, index): Rejection[] => {
+    const refusal = each instanceof ChangeRefused ? each : refused?.get(each);
+    const { entity, id } = request.changes[index] ?? {};
+    return refusal ? [{ index, entity: echo(entity), id: echo(id), code: refusal.code, message: refusal.message }] : [];
+  });
+
+  const page = await pullPage(deps.db, userId, request.cursor);
+  // The device empties its outbox on this reply, so it needs the results now and not some pages later.
+  const ahead = page.more && changes.length > 0 ? await pullNamed(deps.db, userId, changes) : [];
+  const records = [...page.records, ...ahead.filter(record => record.version > page.cursor)];
+  return { ...page, records, rejected, serverTime: deps.clock().toISOString() };
+}

@@ -1,0 +1,41 @@
+import type { Entity } from '@pora/core/model/records';
+import type { Column } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import type { StoredRecord } from './working-set';
+import { groupBy } from '@pora/core/model/group-by';
+import { ENTITIES } from '@pora/core/model/records';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { prepared } from '../../db/database';
+import { RECORD_TABLES } from '../../db/record-tables';
+
+/** The columns that are not part of a record. */
+type Account = { userId: string; cursor: number; taskCount: number };
+type Upsert = { execute: (values: { rows: string }) => Promise<unknown> };
+
+/** All rows travel as one JSON parameter, so one statement serves a single edit and a whole import. */
+function prepareUpsert(db: Db, entity: Entity): Upsert {
+  const table = RECORD_TABLES[entity];
+  const columns = Object.entries<Column>(getTableColumns(table));
+  const shape = sql.join(columns.map(([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`), sql`, `);
+  const updated = columns.filter(([name]) => name !== 'id' && name !== 'userId');
+  return db
+    .insert(table)
+    .select(sql`select * from json_to_recordset(${sql.placeholder('rows')}) as incoming(${shape})`)
+    .onConflictDoUpdate({
+      target: 'userId' in table ? [table.id, table.userId] : table.id,
+      set: Object.fromEntries(updated.map(([name]) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`])),
+    })
+    .prepare(`upsert_${entity}`);
+}
+
+const upserts = prepared(db => ENTITIES.map(entity => ({ entity, upsert: prepareUpsert(db, entity) })));
+
+export async function saveRecords(db: Db, account: Account, entries: StoredRecord[]): Promise<void> {
+  const byEntity = groupBy(entries, entry => entry.record.entity);
+  for (const { entity, upsert } of upserts(db)) {
+    const rows = byEntity.get(entity)?.map(({ record, ...mergeState }) => ({ ...record, ...account, mergeState }));
+    if (rows)
+      await upsert.execute({ rows: JSON.stringify(rows) });
+  }
+}

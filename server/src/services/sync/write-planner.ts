@@ -1,0 +1,90 @@
+import type { Change, Edit } from '@pora/core/model/changes';
+import type { Planner } from '@pora/core/model/planner';
+import type { ChangeRefused } from '@pora/core/sync/protocol';
+import type { Transaction } from '../../db/database';
+import type { Deps } from '../deps';
+import type { Wanted } from './load-records';
+import { stampEdits } from '@pora/core/sync/stamp-clock';
+import { eq, sql } from 'drizzle-orm';
+import { CHANGE_CHANNEL } from '../../db/change-signals';
+import { inTransaction, prepared } from '../../db/database';
+import { users } from '../../db/schema/planner';
+import { signedOut } from '../auth/sessions';
+import { updateSchedule } from '../reminders/update-schedule';
+import { applyChanges } from './apply-changes';
+import { loadRecords, wantedFor } from './load-records';
+import { saveRecords } from './save-records';
+import { WorkingSet } from './working-set';
+
+export type Writer = {
+  tx: Transaction;
+  now: Date;
+  set: WorkingSet;
+  /** Reads more records into `set`, and returns all that it holds. */
+  load: (wanted?: Partial<Wanted>) => Promise<Planner>;
+  /** Applies a device's changes, and returns those that were refused. */
+  apply: (changes: readonly Change[]) => Promise<Map<Change, ChangeRefused>>;
+  /** Stamps and applies edits made on the server. Throws the first `ChangeRefused`, which undoes the whole write. */
+  commit: (edits: readonly Edit[]) => Promise<void>;
+};
+
+const lockAccount = prepared(db => db
+  .select({ cursor: users.cursor, taskCount: users.taskCount })
+  .from(users)
+  .where(eq(users.id, sql.placeholder('userId')))
+  .for('no key update')
+  .prepare('lock_account'));
+
+const advanceAccount = prepared(db => db
+  .update(users)
+  .set({ cursor: sql`${sql.placeholder('cursor')}`, taskCount: sql`${sql.placeholder('taskCount')}` })
+  .where(eq(users.id, sql.placeholder('userId')))
+  .returning({ signalled: sql`pg_notify(${CHANGE_CHANNEL}, ${users.id}::text)` })
+  .prepare('advance_account'));
+
+function openWriter(tx: Transaction, set: WorkingSet, now: Date): Writer {
+  const read = async (wanted: Partial<Wanted>): Promise<void> => set.include(await loadRecords(tx, set.userId, wanted));
+  return {
+    tx,
+    now,
+    set,
+    async load(wanted = {}) {
+      await read(wanted);
+      return set.planner();
+    },
+    async apply(changes) {
+      await read(wantedFor(changes));
+      return applyChanges(set, changes, now);
+    },
+    async commit(edits) {
+      await read(wantedFor(edits));
+      const [refusal] = applyChanges(set, stampEdits(edits, set.planner(), now.getTime()), now).values();
+      if (refusal)
+        throw refusal;
+    },
+  };
+}
+
+/**
+ * The one way a user's records change: sync, the bot and imports all come through here. `work` runs under the
+ * user's row lock, and the same transaction numbers what it changed and brings the reminders up to date.
+ */
+export function writePlanner<Result>(deps: Deps, userId: string, work: (writer: Writer) => Promise<Result>): Promise<Result> {
+  return inTransaction(deps.db, async (tx) => {
+    const [locked] = await lockAccount(tx).execute({ userId });
+    if (!locked)
+      throw signedOut();
+    const set = new WorkingSet(userId, locked.taskCount);
+    const writer = openWriter(tx, set, deps.clock());
+    const result = await work(writer);
+
+    const changed = set.changedEntries().map((entry, index) => ({ ...entry, record: { ...entry.record, version: locked.cursor + index + 1 } }));
+    if (changed.length > 0) {
+      const account = { userId, cursor: locked.cursor + changed.length, taskCount: set.taskCount };
+      await saveRecords(tx, account, changed);
+      await updateSchedule(writer);
+      await advanceAccount(tx).execute(account);
+    }
+    return result;
+  });
+}
