@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import type { Tone } from './tones';
+import type { TouchableProps } from './touchable';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { Pop } from './pop';
+import { TONES } from './tones';
+import { Touchable } from './touchable';
+
+const SHAPES = {
+  circle: 'size-6 rounded-full',
+  box: 'size-6 rounded-lg',
+  large: 'size-9 rounded-full',
+} as const;
+
+type Props = TouchableProps & { label: string; checked: boolean; tone?: Tone; shape?: keyof typeof SHAPES };
+
+/** Children go under the mark, inside the same target. */
+export function CheckCircle({ label, checked, tone = 'muted', shape = 'circle', className = '', onPress, children, ...props }: Props): ReactNode {
+  const [pressed, setPressed] = useState(false);
+  const mark = (
+    <View className={`items-center justify-center ${SHAPES[shape]} ${checked ? 'bg-done' : `border-2 ${TONES[tone].border}`}`}>
+      {checked && <Icon name="checkmark" tone="inverse" size={shape === 'large' ? 20 : 16} />}
+    </View>
+  );
+  const press = (): void => {
+    setPressed(true);
+    onPress();
+  };
+  return (
+    <Touchable role="checkbox" aria-label={label} aria-checked={checked} className={`min-h-11 items-center justify-center rounded-2xl ${className}`} onPress={press} {...props}>
+      {checked && pressed ? <Pop>{mark}</Pop> : mark}
+      {children}
+    </Touchable>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AboveKeyboard } from './keyboard';
+import { ToastHost } from './toast';
+
+export type OverlayProps = {
+  /** Names the dialog for screen readers. */
+  label: string;
+  onClose: () => void;
+  /** It is the whole of a transparent route, which on a phone is already a modal of its own. */
+  isRoute?: boolean;
+  children: ReactNode;
+};
+
+/** Dims the screen under its children. A tap outside them, Escape and Android's Back all close it. */
+export function Overlay({ label, onClose, isRoute = false, children }: OverlayProps): ReactNode {
+  const content = (
+    <GestureHandlerRootView>
+      <View tabIndex={-1} className="flex-1 bg-scrim web:outline-none" onAccessibilityEscape={onClose}>
+        <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 web:cursor-default web:outline-none" onPress={onClose} />
+        <AboveKeyboard>{children}</AboveKeyboard>
+        <ToastHost over="sheet" />
+      </View>
+    </GestureHandlerRootView>
+  );
+  if (isRoute && Platform.OS !== 'web')
+    return content;
+  return <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>{content}</Modal>;
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useOnline } from '@/lib/connectivity';
+import { usePlannerStore } from '@/store/planner-store';
+
+/** An ordinary sync is over sooner than this, and is not worth a flicker. */
+const NOTICEABLE_MS = 1000;
+
+function useSlowSync(): boolean {
+  const syncing = usePlannerStore(state => state.syncing);
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setSlow, syncing ? NOTICEABLE_MS : 0, syncing);
+    return () => clearTimeout(timer);
+  }, [syncing]);
+  return slow;
+}
+
+/** Says nothing while all is well. */
+export function SyncStatus(): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const cutOff = usePlannerStore(state => state.unreachable) || !online;
+  const unsent = usePlannerStore(state => cutOff ? state.unsent : 0);
+  const slow = useSlowSync();
+  if (!cutOff && !slow)
+    return null;
+  const state = cutOff ? t(online ? 'sync.unreachable' : 'sync.offline') : t('sync.syncing');
+  return (
+    <View className="shrink flex-row items-center gap-1">
+      <Icon name={cutOff ? 'cloud-offline-outline' : 'sync-outline'} tone="muted" size={14} />
+      <Text variant="detail" tone="muted" className="shrink">{unsent > 0 ? `${state} · ${t('sync.unsent', { count: unsent })}` : state}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+import '@/lib/intl-polyfills';
+import 'expo-router/entry';

@@ -1,0 +1,69 @@
+// These follow the current language, so call them from a component that uses `useTranslation`.
+import type { Day, Time } from '@pora/core/model/records';
+import type { Deadline } from '@pora/core/tasks/deadline';
+import { daysBetween, minutesOf, plusDays, toDate } from '@pora/core/time/days';
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ru } from 'date-fns/locale/ru';
+import { uk } from 'date-fns/locale/uk';
+import { device } from './device';
+import { currentLanguage, i18n } from './i18n';
+
+const LOCALES = { en: enUS, uk, ru };
+
+const PATTERNS = {
+  full: 'EEEE, d MMMM',
+  fullWithYear: 'EEEE, d MMMM yyyy',
+  long: 'd MMMM',
+  short: 'd MMM',
+  shortWithYear: 'd MMM yyyy',
+  month: 'LLLL',
+  monthWithYear: 'LLLL yyyy',
+  weekday: 'EEEE',
+  weekdayShort: 'EEEEEE',
+} as const;
+
+const A_MONDAY: Day = '2024-01-01';
+const NEAR_DAYS = { [-1]: 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' } as const;
+
+/** Weekday numbers in the order that this device shows a week. */
+export const WEEK: readonly number[] = Array.from({ length: 7 }, (_, index) => (device.firstWeekday + index) % 7);
+
+export function formatDay(day: Day, pattern: keyof typeof PATTERNS): string {
+  const text = format(toDate(day), PATTERNS[pattern], { locale: LOCALES[currentLanguage()] });
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function weekdayName(weekday: number, pattern: 'weekday' | 'weekdayShort' = 'weekdayShort'): string {
+  return formatDay(plusDays(A_MONDAY, weekday), pattern);
+}
+
+export function formatTime(time: Time): string {
+  const hour = Math.floor(minutesOf(time) / 60);
+  return device.uses24Hours ? time : `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** "18 Mar", with the year unless it is this one. */
+export function shortDay(day: Day, today: Day): string {
+  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'shortWithYear');
+}
+
+/** "Today", "Friday" within the coming week, or the date. */
+export function relativeDay(day: Day, today: Day): string {
+  const distance = daysBetween(today, day);
+  if (distance === -1 || distance === 0 || distance === 1)
+    return i18n.t(NEAR_DAYS[distance]);
+  return distance > 0 && distance < 7 ? formatDay(day, 'weekday') : shortDay(day, today);
+}
+
+export function deadlineText({ dueDate, dueTime }: Deadline, today: Day): string {
+  if (dueDate === null)
+    return i18n.t('dates.none');
+  return dueTime === null ? relativeDay(dueDate, today) : `${relativeDay(dueDate, today)}, ${formatTime(dueTime)}`;
+}
+
+/** "Every day", "Weekdays" or "Mo, We, Fr". */
+export function weekdaysText(weekdays: readonly number[]): string {
+  const named = ({ '0123456': 'dates.everyDay', '01234': 'dates.weekdays', '56': 'dates.weekends' } as const)[[...weekdays].sort().join('')];
+  return named ? i18n.t(named) : WEEK.filter(weekday => weekdays.includes(weekday)).map(weekday => weekdayName(weekday)).join(', ');
+}

@@ -1,0 +1,44 @@
+// In a browser MMKV is localStorage, whose five million characters are too few for years of records.
+import type { SyncRecord } from '@pora/core/model/records';
+import type { RecordStorage } from '@pora/core/sync/device-storage';
+import type { IDBPDatabase } from 'idb';
+import { keyOf } from '@pora/core/model/changes';
+import { unstoredPart } from '@pora/core/sync/device-storage';
+import { openDB } from 'idb';
+
+type Schema = {
+  /** Kept as JSON text, which loads faster than cloned objects do. */
+  records: { key: string; value: string };
+  position: { key: 'cursor'; value: number };
+};
+
+const STORES = ['records', 'position'] as const;
+let connection: Promise<IDBPDatabase<Schema>> | undefined;
+
+function connect(): Promise<IDBPDatabase<Schema>> {
+  return connection ??= openDB<Schema>('pora', 1, {
+    upgrade: db => STORES.forEach(name => db.createObjectStore(name)),
+    terminated: () => connection = undefined,
+  });
+}
+
+export const recordStorage: RecordStorage = {
+  async load() {
+    const tx = (await connect()).transaction(STORES);
+    const [cursor = 0, json] = await Promise.all([tx.objectStore('position').get('cursor'), tx.objectStore('records').getAll()]);
+    return { cursor, records: JSON.parse(`[${json.join(',')}]`) as SyncRecord[] };
+  },
+  async save(page) {
+    const tx = (await connect()).transaction(STORES, 'readwrite');
+    const [recordStore, position] = [tx.objectStore('records'), tx.objectStore('position')];
+    const write = async (): Promise<unknown> => {
+      const { records, cursor } = unstoredPart(page, await position.get('cursor') ?? 0);
+      return Promise.all([...records.map(record => recordStore.put(JSON.stringify(record), keyOf(record))), position.put(cursor, 'cursor')]);
+    };
+    await Promise.all([write(), tx.done]);
+  },
+  async clear() {
+    const tx = (await connect()).transaction(STORES, 'readwrite');
+    await Promise.all([...STORES.map(name => tx.objectStore(name).clear()), tx.done]);
+  },
+};
