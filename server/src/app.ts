@@ -4,10 +4,7 @@ import type { Clients } from './clients';
 import type { Config } from './config/settings';
 import type { Deps } from './services/deps';
 import { fileURLToPath } from 'node:url';
-import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
-import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS } from '@pora/core/time/days';
 import Fastify, { LogController } from 'fastify';
 import { runBot } from './bot';
 import { SettingsError } from './config/settings';
@@ -18,6 +15,9 @@ import { runMessageJobs } from './jobs/messages';
 import { createTranslator } from './lib/i18n';
 import { serveApi } from './routes';
 import { replyWithError } from './routes/error-replies';
+import { setSecurityHeaders } from './routes/headers';
+import { BODY_BYTES, limitRequests } from './routes/limits';
+import { drainOnClose } from './routes/shutdown';
 import { serveWebApp } from './routes/web-app';
 
 export type ServerParts = {
@@ -31,8 +31,27 @@ export type ServerParts = {
 
 export type PoraServer = { app: FastifyInstance; deps: Deps };
 
+function createHttpServer(config: Config, log: Logger): FastifyInstance {
+  try {
+    return Fastify({
+      loggerInstance: log as FastifyBaseLogger,
+      logController: new LogController({ disableRequestLogging: true }),
+      trustProxy: config.TRUST_PROXY,
+      frameworkErrors: replyWithError,
+      bodyLimit: BODY_BYTES,
+      requestTimeout: 5 * MINUTE_MS,
+      forceCloseConnections: true,
+      return503OnClosing: false,
+    });
+  }
+  catch {
+    throw new SettingsError('TRUST_PROXY: Must be addresses or ranges, separated by commas');
+  }
+}
+
 /** Builds the whole server. The bot and the jobs start when `app` is ready, and stop when it closes. */
 export async function createServer({ config, clients, clock, log, web }: ServerParts): Promise<PoraServer> {
+  const app = createHttpServer(config, log);
   const signals = new ChangeSignals(config.DATABASE_URL, log);
   await signals.start().catch(async (error: NodeJS.ErrnoException) => {
     await signals.stop();
@@ -42,20 +61,14 @@ export async function createServer({ config, clients, clock, log, web }: ServerP
   await applyMigrations(db, fileURLToPath(new URL('../migrations', import.meta.url)));
   const deps: Deps = { ...clients, config, clock, log, db, signals, translator: createTranslator() };
 
-  const app = Fastify({
-    loggerInstance: log as FastifyBaseLogger,
-    logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: config.TRUST_PROXY,
-    frameworkErrors: replyWithError,
-  });
   app.setErrorHandler(replyWithError);
+  // First, since it ends the long polls that `drainOnClose` would otherwise wait for.
   app.addHook('preClose', () => signals.stop());
   app.addHook('onClose', () => db.$client.end());
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null, connectSrc: ['\'self\'', 'blob:'] } } });
-  await app.register(cors, { origin: web.origin ?? false, methods: ['GET', 'POST', 'DELETE'], maxAge: 3600 });
-  await app.register(rateLimit, { global: false });
-  await app.register(multipart);
+  await setSecurityHeaders(app, web.origin);
+  drainOnClose(app);
+  await limitRequests(app);
   await serveApi(app, deps);
   await serveWebApp(app, web.root);
   runBot(app, deps);

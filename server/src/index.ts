@@ -16,7 +16,10 @@ try {
   });
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => void app.close());
-  await app.listen({ host: config.HOST, port: config.PORT });
+  await app.ready();
+  await app.listen({ host: config.HOST, port: config.PORT }).catch((error: NodeJS.ErrnoException) => {
+    throw new SettingsError(`HOST, PORT: Cannot listen there (${error.code})`);
+  });
 }
 catch (error) {
   // The stack and not the error itself, whose other fields may hold the bot's token.

@@ -32,6 +32,8 @@ export class ChangeSignals {
   /** Returns the function that stops listening. */
   subscribe(userId: string, listener: () => void): () => void {
     this.listeners.on(userId, listener);
+    if (this.stopped)
+      listener();
     return () => this.listeners.off(userId, listener);
   }
 

@@ -19,11 +19,24 @@ declare module 'fastify' {
 
 export type Api = FastifyInstance<RawServerDefault, RawRequestDefaultExpression, RawReplyDefaultExpression, FastifyBaseLogger, ZodTypeProvider>;
 
-/** Makes every route of `api` ask for a token, before it reads the body, unless the route says it is public. */
+const BAD_TOKENS_A_MINUTE = 1000;
+
+/**
+ * Makes every route of `api` ask for a token, before it reads the body, unless the route says it is public.
+ * Refused tokens are counted by address. They never hold back a good one, since strangers share addresses.
+ */
 export function requireSignIn(api: Api, deps: Deps): void {
+  const countBadToken = api.rateLimit({ max: BAD_TOKENS_A_MINUTE });
   api.decorateRequest('caller');
-  api.addHook('onRequest', async (request) => {
-    if (!request.routeOptions.config.public)
+  api.addHook('onRequest', async (request, reply) => {
+    if (request.routeOptions.config.public)
+      return;
+    try {
       request.caller = await authenticate(deps, /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+    }
+    catch (error) {
+      await countBadToken.call(api, request, reply);
+      throw error;
+    }
   });
 }

@@ -10,6 +10,9 @@ export function statusRoutes(api: Api, deps: Deps): void {
     return { status: 'ok' };
   });
 
+  // Restarting the process would not bring the database back, so liveness does not ask it.
+  api.get('/health/live', { config: { public: true } }, () => ({ status: 'ok' }));
+
   api.get('/features', { config: { public: true } }, (): Features => ({
     mail: deps.config.SMTP_URL !== undefined,
     ai: deps.config.AI_BASE_URL !== undefined,

@@ -1,12 +1,14 @@
 import type { Deps } from '../services/deps';
 import type { Api } from './api';
 import { LIMITS } from '@pora/core/model/limits';
+import { MINUTE_MS } from '@pora/core/time/days';
 import { z } from 'zod';
 import { exchange } from '../services/sync/exchange';
 import { waitForChange } from '../services/sync/wait-for-change';
 
 export function syncRoutes(api: Api, deps: Deps): void {
   api.post('/sync', {
+    config: { rateLimit: { max: 200_000, timeWindow: MINUTE_MS } },
     bodyLimit: 4 * LIMITS.pushCharacters,
     schema: {
       body: z.object({
