@@ -4,15 +4,10 @@ import { createServer } from '../server/src/app';
 import { buildClients } from '../server/src/clients';
 import { readConfig, SettingsError } from '../server/src/config/settings';
 import { createLog } from '../server/src/lib/log';
-import { findChatUser } from '../server/src/services/bot-link';
 import { createDatabaseIfMissing, developmentDatabaseUrl } from './database';
-import { TelegramStandIn } from './telegram/stand-in';
+import { startStandIns } from './stand-ins';
+import { addAccounts } from './telegram-accounts';
 import { startWebApp, untilBundled } from './web-app';
-
-const ACCOUNTS = [
-  { id: 5_000_000_001, first_name: 'First account' },
-  { id: 5_000_000_002, first_name: 'Second account' },
-];
 
 async function run(): Promise<void> {
   const port = Number(process.env.PORT || 3000);
@@ -21,14 +16,8 @@ async function run(): Promise<void> {
   const databaseUrl = developmentDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
 
-  const telegram = process.env.TELEGRAM_BOT_TOKEN ? undefined : await new TelegramStandIn().listen(port + 2);
-  const config = readConfig({
-    LOG_LEVEL: 'warn',
-    ...process.env,
-    ...telegram && { TELEGRAM_BOT_TOKEN: telegram.token, TELEGRAM_API_ROOT: telegram.url },
-    DATABASE_URL: databaseUrl,
-    PUBLIC_URL: serverUrl,
-  });
+  const { telegram, mail, env } = await startStandIns(process.env, { telegram: port + 2, mail: port + 3 });
+  const config = readConfig({ LOG_LEVEL: 'warn', ...env, DATABASE_URL: databaseUrl, PUBLIC_URL: serverUrl });
   const { app, deps } = await createServer({
     config,
     clients: buildClients(config, telegram?.url),
@@ -36,11 +25,8 @@ async function run(): Promise<void> {
     log: createLog(config, pretty({ ignore: 'pid,hostname' })),
     web: { origin: webUrl },
   });
-  if (telegram) {
-    // The stand-in forgets its chats when it stops, but an account that has signed in has pressed Start.
-    for (const account of ACCOUNTS)
-      telegram.chatWith(account).started = await findChatUser(deps.db, account.id) !== undefined;
-  }
+  if (telegram)
+    await addAccounts(telegram, deps);
   await app.listen({ host: config.HOST, port });
 
   const webApp = startWebApp(port + 1, serverUrl);
@@ -54,6 +40,8 @@ async function run(): Promise<void> {
   console.log(`\nOpen Pora at ${webUrl}\n\n  API                ${serverUrl}`);
   if (telegram)
     console.log(`  Telegram stand-in  ${telegram.url}`);
+  if (mail)
+    console.log(`  Mail stand-in      ${mail.url}`);
 }
 
 await run().catch((error: Error) => {
