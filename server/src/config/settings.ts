@@ -8,6 +8,8 @@ export class SettingsError extends Error {}
 const required = (): z.ZodString => z.string({ error: 'Not set' });
 const httpUrl = (): z.ZodURL => z.url({ protocol: /^https?$/, error: 'Must be an http(s) address' }).overwrite(url => url.replace(/\/$/, ''));
 const secureUrl = (): z.ZodURL => httpUrl().refine(isSecureAddress, 'Must use HTTPS, except on loopback');
+/** An address with no path gets the usual `/v1`. */
+const modelServerUrl = (): z.ZodURL => secureUrl().overwrite(url => url.replace(/^https?:\/\/[^/]+$/, '$&/v1'));
 
 const NEEDS = { SMTP_URL: 'MAIL_FROM', AI_BASE_URL: 'AI_MODEL', TRANSCRIBE_BASE_URL: 'TRANSCRIBE_MODEL' } as const;
 
@@ -24,12 +26,14 @@ const settingsSchema = z.object({
   TELEGRAM_WEBHOOK_SECRET: z.string().regex(/^[\w-]{1,256}$/, 'May hold only A-Z, a-z, 0-9, _ and -').optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must be an smtp(s) address' }).optional(),
   MAIL_FROM: z.string().optional(),
-  AI_BASE_URL: secureUrl().optional(),
+  AI_BASE_URL: modelServerUrl().optional(),
   AI_API_KEY: z.string().optional(),
   AI_MODEL: z.string().optional(),
-  TRANSCRIBE_BASE_URL: secureUrl().optional(),
+  TRANSCRIBE_BASE_URL: modelServerUrl().optional(),
   TRANSCRIBE_API_KEY: z.string().optional(),
   TRANSCRIBE_MODEL: z.string().optional(),
+  /** For the AI and transcription servers. The app waits 60 s. */
+  MODEL_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(55).default(50),
 }).superRefine((settings, context) => {
   for (const [name, needed] of Object.entries(NEEDS)) {
     if (name in settings && !settings[needed])

@@ -1,4 +1,33 @@
+import type { FastifyRequest } from 'fastify';
 import type { Deps } from '../services/deps';
 import type { Api } from './api';
+import { idSchema } from '@pora/core/model/schemas';
+import { z } from 'zod';
+import { Refusal } from '../lib/errors';
+import { aiAllowance } from '../services/assistant/allowance';
+import { proposeSteps, summarize } from '../services/assistant/ask-ai';
+import { AUDIO_BYTES, audioTooLarge, transcribe } from '../services/assistant/transcribe';
+import { smallCalls } from './small-calls';
 
-export function assistantRoutes(_api: Api, _deps: Deps): void {}
+async function readAudio(request: FastifyRequest): Promise<File | undefined> {
+  try {
+    const part = await request.file({ limits: { fileSize: AUDIO_BYTES } });
+    return part && new File([new Uint8Array(await part.toBuffer())], part.filename, { type: part.mimetype });
+  }
+  catch (error) {
+    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError ? audioTooLarge() : new Refusal(400, 'invalid_request', 'file: Send the recording as multipart form data');
+  }
+}
+
+export function assistantRoutes(api: Api, deps: Deps): void {
+  api.get('/ai/allowance', smallCalls(120), ({ caller }) => aiAllowance(deps, caller.userId));
+
+  api.post('/ai/summary', smallCalls(60), ({ caller }) => summarize(deps, caller.userId));
+
+  api.post('/ai/steps', {
+    ...smallCalls(60),
+    schema: { body: z.object({ taskId: idSchema }) },
+  }, ({ caller, body }) => proposeSteps(deps, caller.userId, body.taskId));
+
+  api.post('/transcribe', smallCalls(120), async request => ({ text: await transcribe(deps, request.caller.userId, await readAudio(request)) }));
+}

@@ -1,9 +1,10 @@
 import type { DeviceKind } from '@pora/core/model/api';
+import type { SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import type { Deps } from '../deps';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@pora/core/time/days';
-import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, ne, sql } from 'drizzle-orm';
 import { CHANGE_CHANNEL } from '../../db/change-signals';
 import { prepared } from '../../db/database';
 import { sessions, sessionTokens } from '../../db/schema/accounts';
@@ -30,6 +31,11 @@ export async function startSession(db: Db, owner: { userId: string; device: Devi
   const id = randomUUID();
   await db.insert(sessions).values({ id, ...owner, createdAt: now.toISOString(), lastSeenAt: now.toISOString() });
   return issueToken(db, id, now);
+}
+
+/** For a query on `sessions`: a session lasts as long as its newest token. */
+export function isSessionLive(db: Db, now: Date): SQL {
+  return exists(db.select().from(sessionTokens).where(and(eq(sessionTokens.sessionId, sessions.id), gt(sessionTokens.expiresAt, now.toISOString()))));
 }
 
 const selectByToken = prepared(db => db

@@ -1,0 +1,2 @@
+/** What a refused call matches. */
+export const refusal = (status: number, code: string) => ({ status, body: { error: { code } } });
