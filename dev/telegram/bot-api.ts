@@ -17,7 +17,7 @@ export type World = {
   commands: Map<string, Command[]>;
 };
 
-type InChat = SentContent & { chat_id: number; message_id?: number };
+type InChat = SentContent & { chat_id: number; message_id?: number; reply_parameters?: { message_id: number } };
 
 const NOT_MODIFIED = 'message is not modified: specified new message content and reply markup are exactly the same as a current content and reply markup of the message';
 
@@ -64,7 +64,7 @@ export function botApiMethods({ chats, updates, files, commands }: World): Recor
       chatRates.set(chat, chatRate);
       if (!chatRate.take() || !overallRate.take())
         throw tooManyRequests(1);
-      return chat.describe(chat.append('bot', content));
+      return chat.describe(chat.append('bot', { ...content, replyTo: call.reply_parameters?.message_id }));
     },
     sendChatAction: (call: InChat) => reachableChat(call).started,
     editMessageText: (call: InChat) => edit(call, readContent(call)),

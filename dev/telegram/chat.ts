@@ -7,7 +7,7 @@ export const BOT = { id: 7_000_000_001, is_bot: true, first_name: 'Pora', userna
 
 export type Account = { id: number; first_name: string; language_code?: string };
 /** `sentAt` is real time, in milliseconds. */
-export type Message = Content & { id: number; from: 'user' | 'bot'; sentAt: number };
+export type Message = Content & { id: number; from: 'user' | 'bot'; sentAt: number; replyTo?: number };
 /** `answer` is the notice that the bot showed: empty if it answered without one, null until it answers. */
 export type Press = { id: string; answer: string | null };
 
@@ -17,6 +17,8 @@ export class Chat {
   readonly presses: Press[] = [];
   started = false;
   blocked = false;
+  /** The user's messages by id, in the Bot API's shape. */
+  private readonly sent = new Map<number | undefined, object>();
 
   constructor(readonly account: Account, private readonly updates: Updates, private readonly files: Map<string, Uint8Array>) {}
 
@@ -69,7 +71,7 @@ export class Chat {
       this.updates.add({ my_chat_member: { ...this.envelope(Date.now()), old_chat_member: member(!blocked), new_chat_member: member(blocked) } });
   }
 
-  append(from: Message['from'], content: Content): Message {
+  append(from: Message['from'], content: Content & Pick<Message, 'replyTo'>): Message {
     const message = { ...content, id: this.messages.length + 1, from, sentAt: Date.now() };
     this.messages.push(message);
     return message;
@@ -77,7 +79,8 @@ export class Chat {
 
   /** A message of the bot's in the Bot API's shape. */
   describe(message: Message): object {
-    return { ...this.envelope(message.sentAt), from: BOT, message_id: message.id, text: message.text, reply_markup: { inline_keyboard: message.buttons } };
+    const { id, text, buttons, sentAt, replyTo } = message;
+    return { ...this.envelope(sentAt), from: BOT, message_id: id, text, reply_markup: { inline_keyboard: buttons }, reply_to_message: this.sent.get(replyTo) };
   }
 
   private get sender(): object {
@@ -89,7 +92,9 @@ export class Chat {
   }
 
   private send(shown: string, content: object): void {
-    const message = this.append('user', readContent({ text: shown }));
-    this.updates.add({ message: { ...this.envelope(message.sentAt), message_id: message.id, ...content } });
+    const { id, sentAt } = this.append('user', readContent({ text: shown }));
+    const message = { ...this.envelope(sentAt), message_id: id, ...content };
+    this.sent.set(id, message);
+    this.updates.add({ message });
   }
 }

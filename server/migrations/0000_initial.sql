@@ -45,14 +45,51 @@ CREATE TABLE "ai_requests" (
 	CONSTRAINT "ai_requests_status" CHECK ("ai_requests"."status" in ('ok', 'failed'))
 );
 --> statement-breakpoint
+CREATE TABLE "bot_state" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"username" text,
+	"last_turn_at" timestamp (3) with time zone,
+	CONSTRAINT "bot_state_one_row" CHECK ("bot_state"."id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_paces" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"set_at" timestamp (3) with time zone NOT NULL,
+	"free_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "seen_updates" (
+	"id" bigint PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "digests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"time" time NOT NULL,
+	"fire_at" timestamp (3) with time zone NOT NULL,
+	"state" text DEFAULT 'scheduled' NOT NULL,
+	"attempt_at" timestamp (3) with time zone NOT NULL,
+	"failures" smallint DEFAULT 0 NOT NULL,
+	"kind" text NOT NULL,
+	CONSTRAINT "digests_state" CHECK ("digests"."state" in ('scheduled', 'sent', 'deferred', 'cancelled', 'failed')),
+	CONSTRAINT "digests_kind" CHECK ("digests"."kind" in ('morningDigest', 'eveningDigest'))
+);
+--> statement-breakpoint
 CREATE TABLE "reminders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"time" time NOT NULL,
+	"fire_at" timestamp (3) with time zone NOT NULL,
+	"state" text DEFAULT 'scheduled' NOT NULL,
+	"attempt_at" timestamp (3) with time zone NOT NULL,
+	"failures" smallint DEFAULT 0 NOT NULL,
 	"task_id" uuid,
 	"habit_id" uuid,
-	"fire_at" timestamp (3) with time zone NOT NULL,
 	"offset_min" integer,
-	"state" text DEFAULT 'scheduled' NOT NULL,
+	"nag" smallint,
 	CONSTRAINT "reminders_state" CHECK ("reminders"."state" in ('scheduled', 'sent', 'deferred', 'cancelled', 'failed')),
 	CONSTRAINT "reminders_subject" CHECK (("reminders"."task_id" is null) <> ("reminders"."habit_id" is null))
 );
@@ -215,6 +252,8 @@ ALTER TABLE "login_codes" ADD CONSTRAINT "login_codes_user_id_users_id_fk" FOREI
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ai_requests" ADD CONSTRAINT "ai_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_paces" ADD CONSTRAINT "chat_paces_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "digests" ADD CONSTRAINT "digests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_task" FOREIGN KEY ("task_id","user_id") REFERENCES "public"."tasks"("id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_habit" FOREIGN KEY ("habit_id","user_id") REFERENCES "public"."habits"("id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -235,8 +274,12 @@ CREATE INDEX "login_codes_by_expiry" ON "login_codes" USING btree ("expires_at")
 CREATE INDEX "session_tokens_by_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "ai_requests_by_user" ON "ai_requests" USING btree ("user_id","created_at");--> statement-breakpoint
-CREATE INDEX "reminders_by_user" ON "reminders" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "reminders_by_task" ON "reminders" USING btree ("task_id","user_id");--> statement-breakpoint
+CREATE INDEX "chat_paces_by_end" ON "chat_paces" USING btree ("free_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "digests_by_day" ON "digests" USING btree ("user_id","kind","day");--> statement-breakpoint
+CREATE INDEX "digests_waiting" ON "digests" USING btree ("attempt_at","fire_at") WHERE "digests"."state" in ('scheduled', 'deferred');--> statement-breakpoint
+CREATE UNIQUE INDEX "reminders_by_task" ON "reminders" USING btree ("user_id","task_id","day","time","offset_min");--> statement-breakpoint
+CREATE UNIQUE INDEX "reminders_by_habit" ON "reminders" USING btree ("user_id","habit_id","day","time","offset_min") WHERE "reminders"."habit_id" is not null;--> statement-breakpoint
+CREATE INDEX "reminders_waiting" ON "reminders" USING btree ("attempt_at","fire_at") WHERE "reminders"."state" in ('scheduled', 'deferred');--> statement-breakpoint
 CREATE INDEX "categories_by_version" ON "categories" USING btree ("user_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_one_inbox" ON "categories" USING btree ("user_id") WHERE "categories"."is_inbox";--> statement-breakpoint
 CREATE INDEX "habit_checks_by_version" ON "habit_checks" USING btree ("user_id","version");--> statement-breakpoint

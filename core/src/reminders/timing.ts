@@ -11,17 +11,7 @@ export function fireTime(deadline: { dueDate: Day; dueTime: Time | null }, offse
   return new Date(due.getTime() - offsetMin * MINUTE_MS);
 }
 
-/** The offsets that should have a reminder waiting: none for a finished, deleted or undated task. */
-export function activeOffsets(task: Task | undefined): number[] {
-  return task && isLive(task) && task.status !== 'done' && task.dueDate !== null ? task.reminderOffsets : [];
-}
-
-export function hasSameDeadline(a: Task | undefined, b: Task): boolean {
-  return a?.dueDate === b.dueDate && a.dueTime === b.dueTime;
-}
-
-/** The offsets that one change set going: all of them for a new deadline, otherwise only those it added. */
-export function newlyArmedOffsets(before: Task | undefined, after: Task): number[] {
-  const running = hasSameDeadline(before, after) ? activeOffsets(before) : [];
-  return activeOffsets(after).filter(offset => !running.includes(offset));
+/** A finished or deleted task sends nothing. */
+export function wantsReminders(task: Task | undefined): boolean {
+  return task !== undefined && isLive(task) && task.status !== 'done';
 }

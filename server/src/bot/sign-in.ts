@@ -6,7 +6,7 @@ import type { PrivateChats } from './private-chats';
 import { InlineKeyboard } from 'grammy';
 import { languageFromTag } from '../lib/i18n';
 import { confirmLogin, declineLogin, presentLoginCode } from '../services/auth/login-codes';
-import { activateLink, findChatUser } from '../services/bot-link';
+import { findChatUser, setLinkActive } from '../services/bot-link';
 
 export function handleSignIn(chats: PrivateChats, deps: Deps): void {
   /** An account's own language comes first, then the one picked on the Welcome screen, then Telegram's. */
@@ -17,9 +17,7 @@ export function handleSignIn(chats: PrivateChats, deps: Deps): void {
 
   chats.command('start', async (context) => {
     const { from, match: code } = context;
-    const user = await findChatUser(deps.db, from.id);
-    if (user)
-      await activateLink(deps.db, { userId: user.id, chatId: context.chat.id }, deps.clock());
+    const user = await setLinkActive(deps, from.id, true);
     const login = code ? await presentLoginCode(deps, code, from.id) : undefined;
     const t = await translatorFor(from, login?.language);
     if (login) {
