@@ -1,57 +1,52 @@
-import type { DateOrder, Day, Language, Priority, Time } from '../model/records';
+import type { Priority } from '../model/records';
+import type { Facts, Piece } from './grammar/facts';
+import type { Taken } from './title';
+import type { QuickAddOptions, QuickAddResult } from './types';
 import { toTagName } from '../tasks/tags';
-import { plusDays } from '../time/days';
 import { wallClock } from '../time/zone';
+import { factsOf, repeats } from './grammar/facts';
+import { Reader } from './grammar/reader';
+import { guessLanguage } from './lexicon';
+import { findPhrases } from './phrases';
+import { endsRepeat, scheduleOf } from './schedule';
+import { matchesOf, takeFillers, titleOf } from './title';
+import { means, tokenize } from './tokens';
 
-/** UTF-16 offsets into the text as given. */
-export type TextRange = { start: number; end: number };
-/** A filler is a lead-in, a final full stop or a stranded comma. */
-export type Match = TextRange & { kind: 'deadline' | 'repeat' | 'priority' | 'tag' | 'filler' };
+export type { Match, QuickAddOptions, QuickAddResult, TextRange } from './types';
 
-export type QuickAddOptions = {
-  now: Date;
-  timeZone: string;
-  language: Language;
-  dateOrder?: DateOrder | null;
-  /** Nothing inside these ranges is recognised. */
-  literal?: readonly TextRange[];
-};
+const UNSCHEDULED = { dueDate: null, dueTime: null, repeatRule: null };
 
-export type QuickAddResult = {
-  title: string;
-  tags: string[];
-  priority: Priority;
-  dueDate: Day | null;
-  dueTime: Time | null;
-  repeatRule: string | null;
-  /** Everything taken out of the title: sorted, disjoint, prepositions included. */
-  matches: Match[];
-};
+function takePhrase(phrase: Piece[], all: Facts, taken: Taken): void {
+  phrase.forEach(({ facts, from, to }, index) => {
+    const isRepeat = repeats(facts) || facts.fromDone || facts.lasting || (facts.end && endsRepeat(all));
+    taken.fill(isRepeat ? 'repeat' : 'deadline', phrase[index - 1]?.to ?? from, to);
+  });
+}
 
-const MARKS = /(?<!\S)(?:#(\S+)|!([1-3])|(today|сьогодні|сегодня)|(tomorrow|завтра)|(?:(?:at|о|в) )?((?:[01]?\d|2[0-3]):[0-5]\d))(?!\S)/giu;
-
-export function parseQuickAdd(text: string, { now, timeZone, literal = [] }: QuickAddOptions): QuickAddResult {
+/** Reads a task's title, tags, priority, deadline and repeat from a line in English, Ukrainian or Russian. */
+export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddResult {
+  const { now, timeZone, literal = [] } = options;
   const clock = wallClock(now, timeZone);
-  const result: QuickAddResult = { title: '', tags: [], priority: 0, dueDate: null, dueTime: null, repeatRule: null, matches: [] };
-  let taken = 0;
-  for (const found of text.matchAll(MARKS)) {
-    const [whole, tag, priority, today, tomorrow, time] = found;
-    const [start, end] = [found.index, found.index + whole.length];
-    if (literal.some(range => range.start < end && start < range.end))
-      continue;
-    if (tag)
-      result.tags.push(toTagName(tag));
-    if (priority)
-      result.priority = Number(priority) as Priority;
-    if (today ?? tomorrow)
-      result.dueDate = plusDays(clock.day, today ? 0 : 1);
-    if (time)
-      result.dueTime = time.padStart(5, '0');
-    result.matches.push({ start, end, kind: tag ? 'tag' : priority ? 'priority' : 'deadline' });
-    result.title += text.slice(taken, start);
-    taken = end;
-  }
-  if (result.dueTime)
-    result.dueDate ??= plusDays(clock.day, result.dueTime > clock.time ? 0 : 1);
-  return { ...result, title: (result.title + text.slice(taken)).replace(/\s+/g, ' ').trim() };
+  const language = guessLanguage(text, options.language);
+  const dateOrder = options.dateOrder ?? (options.language === 'en' ? 'mdy' : 'dmy');
+  const tokens = tokenize(text, language, literal);
+  const reader = new Reader(tokens, { now, timeZone, today: clock.day, dateOrder, language });
+
+  const phrases = findPhrases(reader);
+  const facts = factsOf(phrases.flat());
+  const schedule = scheduleOf(facts, clock, means(tokens[0], 'eveningEvent'));
+  const priority = tokens.filter(token => token.kind === 'priority').at(-1);
+
+  const taken: Taken = tokens.map(token => token.kind === 'tag' ? 'tag' : token === priority ? 'priority' : undefined);
+  if (schedule)
+    phrases.forEach(phrase => takePhrase(phrase, facts, taken));
+  takeFillers(reader, taken);
+  const matches = matchesOf(tokens, taken);
+  return {
+    title: titleOf(text, matches),
+    tags: [...new Set(tokens.filter(token => token.kind === 'tag').map(token => toTagName(token.text)))],
+    priority: Number(priority?.text.charAt(1) ?? 0) as Priority,
+    ...schedule ?? UNSCHEDULED,
+    matches,
+  };
 }

@@ -1,0 +1,145 @@
+import type { Lead } from '../lexicon/senses';
+import type { Certainty, FoundDay } from './facts';
+import type { Month, PlaceInMonth } from './months';
+import type { Reader } from './reader';
+import { plusDays, weekdayOf } from '../../time/days';
+import { isFirm, LIKELY, NEVER, repeats, SURE, WEAK } from './facts';
+import { anyMonth, dayIn, monthOfYear, namedMonth, relativeMonth, yearAfterDate } from './months';
+import { cardinal, ordinal, within } from './numbers';
+import { numericDate } from './numeric-dates';
+import { DASHES } from './reader';
+
+const EDGES = { start: 1, middle: 15, end: 'last' } as const;
+
+/** Whether a repeat stands just before or after, as in "the first Monday of every month". */
+export function besideRepeat(reader: Reader): boolean {
+  return repeats(reader.known) || reader.ahead(() => {
+    reader.take('of');
+    return reader.sees('every', 'once', 'frequency');
+  });
+}
+
+function dateNumber(reader: Reader): number | undefined {
+  const date = ordinal(reader, 'dateOrdinal') ?? cardinal(reader);
+  return within(date, 1, 31) ? date : undefined;
+}
+
+/** The "-17" of "15-17 March". The deadline is the first day. */
+function skipRangeEnd(reader: Reader, first: number, inWords: boolean): void {
+  reader.attempt(() => (reader.gluedSign(DASHES) || (inWords && reader.take('through')))
+    && within(dateNumber(reader), first + 1, 31) && !reader.sees('meridiem'));
+}
+
+/** "May" and "march" in lower case are often verbs. */
+function certaintyOfMonth(reader: Reader, lead?: Lead): Certainty {
+  const token = reader.peek();
+  const isDoubtful = token?.text === token?.key && token?.entries.some(entry => entry.sense === 'month' && entry.doubtful);
+  return isDoubtful && !isFirm(lead) ? LIKELY : SURE;
+}
+
+/** A day that does not exist, such as 30 February, stays in the title whole. */
+function found(reader: Reader, { month, on }: { month: Month; on: PlaceInMonth }, certainty: Certainty): FoundDay {
+  const day = dayIn(reader, month, on);
+  return day ? { ...day, certainty } : { day: month.first, certainty: NEVER };
+}
+
+/** "March 15", "Mar. 15th, 2027", "March the twelfth". */
+function monthThenDate(reader: Reader, lead?: Lead): FoundDay | undefined {
+  const certainty = certaintyOfMonth(reader, lead);
+  const month = reader.value('leadingMonth');
+  if (!month)
+    return undefined;
+  reader.gluedSign('-');
+  reader.take('article');
+  const isSpelled = reader.peek()?.kind === 'word';
+  const on = dateNumber(reader);
+  if (!on || reader.sees('measure', 'unit', 'month') || reader.take('meridiem', entry => !entry.doubtful))
+    return undefined;
+  skipRangeEnd(reader, on, true);
+  return found(reader, { month: monthOfYear(reader, month, yearAfterDate(reader)), on }, isSpelled && !isFirm(lead) ? LIKELY : certainty);
+}
+
+/** "15 March", "the 20th of next month", "п’ятнадцятого березня", and with no month "the 15th" and "15 числа". */
+function dateThenMonth(reader: Reader, lead?: Lead): FoundDay | undefined {
+  const hasArticle = reader.take('article') !== undefined;
+  const isOrdinal = reader.ahead(() => ordinal(reader, 'dateOrdinal'));
+  const inDigits = reader.peek()?.kind === 'digits';
+  const on = dateNumber(reader);
+  if (!on)
+    return undefined;
+  const isGenitive = reader.peek(-1)?.text.endsWith('го') === true;
+  skipRangeEnd(reader, on, lead === 'from');
+  const hasDateWord = reader.take('dateWord') !== undefined;
+  const withMonth = reader.attempt(() => {
+    const hasOf = reader.take('of', entry => !entry.doubtful) !== undefined;
+    reader.gluedSign('-/');
+    const certainty = certaintyOfMonth(reader, lead);
+    // In "room 5 March 12" the month belongs to the number after it.
+    if (!isOrdinal && reader.ahead(() => monthThenDate(reader) && reader.atBoundary()))
+      return undefined;
+    const canBeRelative = hasDateWord || (isOrdinal && (hasOf || (reader.sees('which') && (inDigits || hasArticle || isGenitive))));
+    const month = (isOrdinal || inDigits ? reader.attempt(namedMonth) : undefined) ?? (canBeRelative ? relativeMonth(reader) : undefined);
+    return month && found(reader, { month, on }, certainty);
+  });
+
+  function certaintyAlone(date: number): Certainty | undefined {
+    if (hasDateWord)
+      return SURE;
+    if (!isOrdinal)
+      return (lead === 'on' || hasArticle) && inDigits && besideRepeat(reader) ? WEAK : undefined;
+    if (isFirm(lead) || ((inDigits || date > 3) && (hasArticle || isGenitive || lead === 'for')))
+      return LIKELY;
+    return inDigits || ((hasArticle || isGenitive) && besideRepeat(reader)) ? WEAK : undefined;
+  }
+  const certainty = withMonth ? undefined : certaintyAlone(on);
+  return certainty ? found(reader, { month: anyMonth(reader), on }, certainty) : withMonth;
+}
+
+function monthAfterPlace(reader: Reader): Month | undefined {
+  reader.take('of');
+  reader.gluedSign('-');
+  return reader.attempt(namedMonth) ?? relativeMonth(reader);
+}
+
+function placeInMonth(reader: Reader): PlaceInMonth | undefined {
+  const edge = reader.value('edge');
+  if (edge)
+    return EDGES[edge];
+  const nth = reader.take('last') ? -1 : ordinal(reader, 'ordinal');
+  if (!within(nth, -1, 31))
+    return undefined;
+  if (reader.takeValue('unit', 'day') || reader.take('dateWord'))
+    return nth === -1 ? 'last' : nth;
+  const weekday = reader.value('weekday');
+  return weekday !== undefined && nth <= 4 ? { nth, weekday } : undefined;
+}
+
+/** "The last Friday of May", "end of the month", "в середине апреля". */
+function placeThenMonth(reader: Reader, lead?: Lead): FoundDay | undefined {
+  const hasPreposition = reader.attempt(() => reader.take('inPeriod') && reader.sees('edge'));
+  reader.take('article');
+  const on = placeInMonth(reader);
+  // In "trial end March 15" the month has a day of its own.
+  if (!on || reader.ahead(monthThenDate))
+    return undefined;
+  const month = reader.attempt(monthAfterPlace) ?? (besideRepeat(reader) ? anyMonth(reader) : undefined);
+  return month && found(reader, { month, on }, hasPreposition ?? isFirm(lead) ? SURE : LIKELY);
+}
+
+/** "The last working day of the month". No repeat rule can say that, so it has no pattern. */
+function workdayOfMonth(reader: Reader): FoundDay | undefined {
+  reader.take('article');
+  const isLast = reader.take('last') !== undefined;
+  const month = (isLast || ordinal(reader, 'ordinal') === 1) && reader.takeValue('unit', 'workday') && monthAfterPlace(reader);
+  const day = month ? dayIn(reader, month, isLast ? 'last' : 1)?.day : undefined;
+  if (!day)
+    return undefined;
+  const weekday = weekdayOf(day);
+  return { day: weekday < 5 ? day : plusDays(day, isLast ? 4 - weekday : 7 - weekday), certainty: SURE };
+}
+
+const FORMS = [numericDate, monthThenDate, dateThenMonth, placeThenMonth, workdayOfMonth];
+
+export function calendarDate(reader: Reader, lead?: Lead): FoundDay | undefined {
+  return reader.best(FORMS.map(form => () => form(reader, lead)));
+}

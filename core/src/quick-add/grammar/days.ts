@@ -1,0 +1,75 @@
+import type { Lead } from '../lexicon/senses';
+import type { Finding, FoundDay } from './facts';
+import type { Reader } from './reader';
+import { plusMonths, weekdayOf } from '../../time/days';
+import { besideRepeat, calendarDate } from './calendar-dates';
+import { LIKELY, NEVER, repeats, SURE } from './facts';
+import { dayIn, namedMonth } from './months';
+import { DASHES } from './reader';
+import { relativeDay } from './relative-days';
+
+const LEADS = ['until', 'by', 'on', 'from', 'for'] as const;
+
+function oneDay(reader: Reader, lead?: Lead): FoundDay | undefined {
+  return reader.best([() => calendarDate(reader, lead), () => relativeDay(reader, lead)]);
+}
+
+const isWeekday = (found: FoundDay): boolean => found.pattern?.unit === 'weekly';
+
+/** One day said in two ways: "Fri, 12 Mar", "Monday the 15th", "завтра, 11 березня", "15 марта (пн)". */
+function restated(reader: Reader, first: FoundDay): FoundDay | undefined {
+  const inBrackets = reader.sign('(');
+  reader.sign(',');
+  const lead = reader.take('on')?.sense;
+  const couldBeTime = /^\d\d?\.\d\d$/.test(reader.peek()?.key ?? '');
+  const second = oneDay(reader, lead);
+  if (!second || (inBrackets && !reader.sign(')')))
+    return undefined;
+  if (isWeekday(first) === isWeekday(second))
+    return first.day === second.day ? { day: first.day, certainty: SURE } : undefined;
+  const [weekday, date] = isWeekday(first) ? [first, second] : [second, first];
+  const hasMonth = date.pattern?.unit !== 'monthly';
+  const day = [date.day, ...hasMonth ? [] : [plusMonths(date.day, 1)]].find(each => weekdayOf(each) === weekdayOf(weekday.day));
+  if (day)
+    return { day, certainty: SURE };
+  if (date === first || couldBeTime || reader.follows('nearDay'))
+    return undefined;
+  // A full date outweighs a wrong weekday. "Friday the 13th" with no such day ahead is a film.
+  return hasMonth ? date : { ...date, certainty: NEVER };
+}
+
+/** "From 15 March to 20 March". The deadline is the first day. */
+function rangeEnd(reader: Reader, first: FoundDay): boolean {
+  const last = (reader.sign(DASHES) || reader.take('through')) && oneDay(reader, 'by');
+  return last ? last.certainty >= LIKELY && (last.day > first.day || isWeekday(last)) && !besideRepeat(reader) : false;
+}
+
+/** A repeat can start or end with a bare month: "until June". */
+function wholeMonth(reader: Reader): FoundDay | undefined {
+  reader.take('of');
+  const month = repeats(reader.known) ? namedMonth(reader) : undefined;
+  const first = month && dayIn(reader, month, 1);
+  return first && { ...first, certainty: LIKELY };
+}
+
+function dayAfter(reader: Reader, lead?: Lead): Finding | undefined {
+  const preposition = lead && reader.take(lead);
+  if (lead && !preposition)
+    return undefined;
+  if (lead === 'by')
+    reader.take('on');
+  const first = oneDay(reader, lead) ?? (lead === 'until' || lead === 'from' ? wholeMonth(reader) : undefined);
+  if (!first)
+    return undefined;
+  const { certainty, ...named } = reader.attempt(() => restated(reader, first)) ?? first;
+  const isRange = !repeats(reader.known) && (lead === 'from' || !reader.sees('through')) && reader.attempt(() => rangeEnd(reader, first));
+  // "Notes from Monday" and "move it from Monday to Friday" name no deadline.
+  if (preposition?.doubtful && !(isRange && !isWeekday(first)) && !besideRepeat(reader))
+    return undefined;
+  reader.take('exactly', () => !reader.sees('at') || lead === 'by');
+  return { facts: lead === 'until' ? { end: named } : { day: named }, certainty, lead };
+}
+
+export function day(reader: Reader): Finding | undefined {
+  return reader.best([dayAfter, ...LEADS.map(lead => () => dayAfter(reader, lead))]);
+}

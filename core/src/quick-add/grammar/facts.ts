@@ -1,0 +1,48 @@
+import type { Day } from '../../model/records';
+import type { Pattern } from '../../tasks/repeat-rule';
+import type { DayPart, Lead } from '../lexicon/senses';
+
+/** Reads like a date but is known to be none, so no part of it is tried again. */
+export const NEVER = 0;
+/** Counts only beside another piece of a deadline. */
+export const WEAK = 1;
+/** Counts unless it may describe or count the next word. */
+export const LIKELY = 2;
+export const SURE = 3;
+export type Certainty = typeof NEVER | typeof WEAK | typeof LIKELY | typeof SURE;
+
+/** `pattern` is how the day would recur: "the 20th" is also the 20th of every month. */
+export type NamedDay = { day: Day; pattern?: Pattern };
+export type FoundDay = NamedDay & { certainty: Certainty };
+/** Minutes from midnight. Unless `exact`, they may mean either half of the day. */
+export type Clock = { minutes: number; exact: boolean };
+export type FoundClock = Clock & { certainty: Certainty };
+export type Span = { months: number; days: number; minutes: number };
+
+/** What words can say of a deadline. A line gives each fact at most once. */
+export type Facts = {
+  day?: NamedDay;
+  /** A day after "until": the end of the repeat, or the deadline if there is no repeat. */
+  end?: NamedDay;
+  clock?: Clock;
+  part?: DayPart;
+  endOfDay?: true;
+  cycle?: { unit: Pattern['unit']; every: number };
+  pattern?: Pattern;
+  fromDone?: true;
+  lasting?: Span;
+};
+
+export type Finding = { facts: Facts; certainty: Certainty; lead?: Lead };
+/** A finding and its tokens, `to` excluded. */
+export type Piece = Finding & { from: number; to: number };
+
+export const repeats = (facts: Facts): boolean => facts.cycle !== undefined || facts.pattern !== undefined;
+export const factsOf = (pieces: Piece[]): Facts => Object.assign({}, ...pieces.map(piece => piece.facts));
+/** "For Friday" and "from Friday" are often part of the title; the other prepositions announce a deadline. */
+export const isFirm = (lead: Lead | undefined): boolean => lead !== undefined && lead !== 'for' && lead !== 'from';
+
+export function clash(known: Facts, more: Facts): boolean {
+  const both = { ...known, ...more };
+  return Object.keys(more).some(fact => fact in known) || (both.day !== undefined && both.end !== undefined && !repeats(both));
+}

@@ -1,0 +1,59 @@
+import type { Day } from '../../model/records';
+import type { Pattern } from '../../tasks/repeat-rule';
+import type { NamedDay } from './facts';
+import type { Reader } from './reader';
+import { firstOccurrence } from '../../tasks/repeat-dates';
+import { dayFrom, monthStart, partsOf, plusMonths } from '../../time/days';
+
+export type PlaceInMonth = Extract<Pattern, { unit: 'monthly' }>['on'];
+/** A month, and how many months on to look if the day has passed in it: 12 for "May", 0 for "May 2027". */
+export type Month = { first: Day; step: 0 | 1 | 12 };
+
+/** Leap years can be eight years apart. */
+const MOST_STEPS = 8;
+
+export const anyMonth = (reader: Reader): Month => ({ first: monthStart(reader.setting.today), step: 1 });
+
+export function monthOfYear(reader: Reader, month: number, year?: number): Month {
+  return { first: dayFrom({ year: year ?? partsOf(reader.setting.today).year, month, date: 1 }), step: year ? 0 : 12 };
+}
+
+/** ", 2027", "2027 року", "next year", but not the price in "15 марта 2000 грн". */
+export function yearAfterDate(reader: Reader): number | undefined {
+  return reader.attempt(() => {
+    reader.gluedSign(',-/');
+    const digits = reader.digits(/^(?:19|20|21)\d\d$/);
+    return digits && (reader.take('yearWord') !== undefined || !reader.sees('measure')) && Number(digits[0]);
+  }) ?? reader.attempt(() => {
+    reader.take('of');
+    const which = reader.value('which');
+    return which && reader.takeValue('unit', 'year') && partsOf(reader.setting.today).year + Number(which === 'next');
+  });
+}
+
+export function namedMonth(reader: Reader): Month | undefined {
+  const month = reader.value('month');
+  return month ? monthOfYear(reader, month, yearAfterDate(reader)) : undefined;
+}
+
+/** "Next month", "this month", "the month". */
+export function relativeMonth(reader: Reader): Month | undefined {
+  reader.take('article');
+  const which = reader.value('which');
+  if (!reader.takeValue('unit', 'month'))
+    return undefined;
+  return which ? { first: plusMonths(monthStart(reader.setting.today), Number(which !== 'this')), step: 0 } : anyMonth(reader);
+}
+
+/** The next such day, today included, or nothing if the month has no such day. */
+export function dayIn(reader: Reader, { first, step }: Month, on: PlaceInMonth): NamedDay | undefined {
+  const monthly: Pattern = { unit: 'monthly', on };
+  for (let steps = 0; steps <= (step && MOST_STEPS); steps++) {
+    const day = firstOccurrence(monthly, plusMonths(first, steps * step));
+    const { month, date } = partsOf(day);
+    if ((step > 0 && day < reader.setting.today) || (typeof on === 'number' && date !== on))
+      continue;
+    return { day, pattern: step === 1 ? monthly : step === 12 ? { unit: 'yearly', on: { month, date } } : undefined };
+  }
+  return undefined;
+}

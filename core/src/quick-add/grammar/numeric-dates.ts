@@ -1,0 +1,54 @@
+import type { Lead } from '../lexicon/senses';
+import type { Certainty, FoundDay, NamedDay } from './facts';
+import type { Reader } from './reader';
+import { isFirm, LIKELY, SURE, WEAK } from './facts';
+import { dayIn, monthOfYear } from './months';
+import { within } from './numbers';
+
+const YEAR_FIRST = /^((?:19|20|21)\d\d)([-./])(\d\d?)\2(\d\d?)$/;
+const YEAR_LAST = /^(\d\d?)([-./])(\d\d?)(?:\2((?:19|20|21)?\d\d))?$/;
+const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
+
+function dayOf(reader: Reader, [month, date]: [string, string], year?: string): NamedDay | undefined {
+  return within(Number(month), 1, 12) && within(Number(date), 1, 31)
+    ? dayIn(reader, monthOfYear(reader, Number(month), year ? Number(year.padStart(4, '20')) : undefined), Number(date))
+    : undefined;
+}
+
+/** Tells "15.03" and "3/15" from "3.12", "1.5", "1.2.30" and "3/4". */
+function certaintyOf([text = '', first = '', separator, second = '', year]: string[], lead: Lead | undefined, inEnglish: boolean): Certainty {
+  const isPadded = first.startsWith('0') || second.startsWith('0');
+  if (year)
+    return year.length === 4 || separator === '/' || second.length === 2 ? SURE : WEAK;
+  if (separator === '/')
+    return isPadded ? SURE : FRACTION.test(text) && !isFirm(lead) ? WEAK : LIKELY;
+  if (second.length === 1 || Number(second) > 12)
+    return lead === 'on' && inEnglish ? LIKELY : WEAK;
+  if (first.length === 1 && inEnglish)
+    return isFirm(lead) ? LIKELY : WEAK;
+  return isPadded ? SURE : LIKELY;
+}
+
+export function numericDate(reader: Reader, lead?: Lead): FoundDay | undefined {
+  const token = reader.peek();
+  if (token?.kind !== 'digits')
+    return undefined;
+  const [, isoYear, , isoMonth = '', isoDate = ''] = reader.digits(YEAR_FIRST) ?? [];
+  if (isoYear) {
+    const found = dayOf(reader, [isoMonth, isoDate], isoYear);
+    return found && { ...found, certainty: SURE };
+  }
+  const isNamed = reader.follows('label')
+    || (token.key.includes('.') ? reader.follows('product', lead === 'on' || lead === 'by' ? 1 : 2) : !lead && reader.follows('street', 4))
+    || (FRACTION.test(token.key) && reader.follows('arithmetic', 6));
+  const inEnglish = /^[a-z]/.test(reader.peek(-1)?.key ?? '');
+  const parts = reader.digits(YEAR_LAST);
+  const [, first = '', , second = '', year] = parts ?? [];
+  if (!parts || (isNamed && year?.length !== 4) || (reader.sees('measure', 'unit', 'meridiem', 'partOfHour') && !reader.sees('yearWord')))
+    return undefined;
+  if (year)
+    reader.take('yearWord');
+  const [month, date] = reader.setting.dateOrder === 'mdy' ? [first, second] : [second, first];
+  const found = dayOf(reader, [month, date], year) ?? dayOf(reader, [date, month], year);
+  return found && { ...found, certainty: certaintyOf(parts, lead, inEnglish) };
+}

@@ -1,0 +1,111 @@
+import type { DateOrder, Day, Language } from '../../model/records';
+import type { Entry } from '../lexicon';
+import type { Sense, ValueOf } from '../lexicon/senses';
+import type { Token } from '../tokens';
+import type { Certainty, Facts } from './facts';
+import { INFINITIVE } from '../lexicon';
+import { isNumeral, isSign, means } from '../tokens';
+
+type Setting = { now: Date; timeZone: string; today: Day; dateOrder: DateOrder; language: Language };
+/** A rule moves the reader past what it reads. One that fails may leave it anywhere: `attempt` puts it back. */
+type Rule<T> = (reader: Reader) => T | undefined | false;
+
+export const DASHES = '-–—';
+
+/** A position in a line's tokens. */
+export class Reader {
+  at = 0;
+  /** What the words just before this position have said. */
+  known: Facts = {};
+
+  constructor(readonly tokens: readonly Token[], readonly setting: Setting) {}
+
+  peek(offset = 0): Token | undefined {
+    return this.tokens[this.at + offset];
+  }
+
+  sees(...senses: Sense[]): boolean {
+    return means(this.peek(), ...senses);
+  }
+
+  /** Whether one of the last `reach` tokens, not counting an abbreviation's dot, has this sense. */
+  follows(sense: Sense, reach = 1): boolean {
+    const dotted = isSign(this.peek(-1), '.') && this.peek(-2)?.entries.some(entry => entry.sense === sense && entry.short);
+    return dotted || this.tokens.slice(Math.max(0, this.at - reach), this.at).some(token => means(token, sense));
+  }
+
+  /** Whether what comes next cannot be a noun that the words before it describe or count. */
+  atBoundary(): boolean {
+    const next = this.peek();
+    if (this.sees('measure') || (this.sees('and', 'or') && isNumeral(this.peek(1))))
+      return false;
+    return next?.kind !== 'word' || this.sees('link', 'verb') || INFINITIVE.test(next.key);
+  }
+
+  take<S extends Sense>(sense: S, accepts?: (entry: Entry<S>) => boolean): Entry<S> | undefined {
+    const entry = this.peek()?.entries.find((each): each is Entry<S> => each.sense === sense && (accepts?.(each as Entry<S>) ?? true));
+    this.at += entry?.keys.length ?? 0;
+    if (entry?.short)
+      this.gluedSign('.');
+    return entry;
+  }
+
+  value<S extends Sense>(sense: S): ValueOf<S> | undefined {
+    return this.take(sense)?.value;
+  }
+
+  takeValue<S extends Sense>(sense: S, value: ValueOf<S>): boolean {
+    return this.take(sense, entry => entry.value === value) !== undefined;
+  }
+
+  sign(signs: string): boolean {
+    const found = isSign(this.peek(), signs);
+    this.at += Number(found);
+    return found;
+  }
+
+  gluedSign(signs: string): boolean {
+    return this.peek()?.glued === true && this.sign(signs);
+  }
+
+  digits(shape: RegExp): string[] | undefined {
+    const token = this.peek();
+    const found = token?.kind === 'digits' ? shape.exec(token.key) : null;
+    this.at += Number(found !== null);
+    return found ?? undefined;
+  }
+
+  attempt<T>(rule: Rule<T>): T | undefined {
+    const start = this.at;
+    const result = rule(this);
+    if (result !== undefined && result !== false)
+      return result;
+    this.at = start;
+    return undefined;
+  }
+
+  /** Whether the rule would succeed here. */
+  ahead(rule: Rule<unknown>): boolean {
+    const start = this.at;
+    const found = this.attempt(rule) !== undefined;
+    this.at = start;
+    return found;
+  }
+
+  /** The result that reads the most tokens; among those the most certain; among those the first. */
+  best<T extends { certainty: Certainty }>(rules: Rule<T>[]): T | undefined {
+    const start = this.at;
+    let end = start;
+    let best: T | undefined;
+    for (const rule of rules) {
+      const result = rule(this);
+      if (result && (!best || this.at > end || (this.at === end && result.certainty > best.certainty))) {
+        best = result;
+        end = this.at;
+      }
+      this.at = start;
+    }
+    this.at = end;
+    return best;
+  }
+}

@@ -1,0 +1,93 @@
+import type { DayPart, Lead } from '../lexicon/senses';
+import type { Finding, FoundClock } from './facts';
+import type { Reader } from './reader';
+import { HALF_DAY, minutesIn, WHOLE_DAY } from '../day-parts';
+import { clockFace } from './clock-faces';
+import { isFirm, LIKELY, NEVER, repeats, SURE, WEAK } from './facts';
+import { DASHES } from './reader';
+
+/** `marked` is set when "pm" or "вечора" gave the half of the day. */
+type MarkedClock = FoundClock & { marked?: boolean; part?: DayPart };
+
+function withMeridiem(reader: Reader, face: FoundClock): MarkedClock | undefined {
+  const token = reader.peek();
+  const meridiem = reader.take('meridiem', entry => !entry.doubtful || (token?.glued === true && token.text === token.key));
+  if (!meridiem)
+    return undefined;
+  const isAfternoon = meridiem.value === 'pm' || face.minutes >= HALF_DAY + 60;
+  const certainty = meridiem.doubtful ? face.certainty || WEAK : SURE;
+  return { minutes: face.minutes % HALF_DAY + (isAfternoon ? HALF_DAY : 0), exact: true, marked: true, certainty };
+}
+
+/** "7 вечера". Unless the number already looks like an hour, "2 дня" and "3 ночи" are days and nights. */
+function withPart(reader: Reader, face: FoundClock): MarkedClock | undefined {
+  const isHour = face.certainty !== NEVER || reader.follows('hourWord');
+  const part = reader.take('partOfHour', entry => isHour || !entry.doubtful)?.value;
+  return part && { minutes: minutesIn(part, face), exact: true, marked: true, part, certainty: SURE };
+}
+
+function clock(reader: Reader, lead?: Lead): MarkedClock | undefined {
+  const face = clockFace(reader, lead);
+  if (!face || reader.sees('measure'))
+    return undefined;
+  reader.take('hourWord', entry => !entry.doubtful || isFirm(lead) || face.exact);
+  return withMeridiem(reader, face) ?? withPart(reader, face) ?? face;
+}
+
+/** "3-4pm", "з 10 до 12", "between 2 and 4". The deadline is the start. */
+function range(reader: Reader, lead?: Lead): MarkedClock | undefined {
+  const between = reader.take('between');
+  const isAnnounced = (between ?? reader.take('from')) !== undefined;
+  const start = clock(reader, isAnnounced ? 'by' : lead);
+  // In "room 5 - 6pm" and "главу 5 до 18:00" the first number belongs to the title.
+  if (!start || (start.certainty === NEVER && !isAnnounced && !reader.peek()?.glued && (reader.sees('by') || !reader.sees('to'))))
+    return undefined;
+  const end = (reader.sign(DASHES) || reader.take(between ? 'and' : 'through')) && clock(reader, isAnnounced ? 'by' : lead);
+  if (!end)
+    return undefined;
+  const certainty = end.certainty === SURE ? SURE : start.certainty || (isAnnounced || lead ? NEVER : WEAK);
+  if (start.exact || !end.marked)
+    return { ...start, certainty };
+  const length = (end.minutes - start.minutes + WHOLE_DAY) % HALF_DAY;
+  return { minutes: (end.minutes - length + WHOLE_DAY) % WHOLE_DAY, exact: true, certainty };
+}
+
+function timeAfter(reader: Reader, lead?: Lead): Finding | undefined {
+  const found = reader.best([() => clock(reader, lead), () => range(reader, lead)]);
+  const followsDay = reader.known.day ?? reader.known.end ?? repeats(reader.known);
+  if (!found || found.certainty === NEVER || (found.certainty === WEAK && !followsDay))
+    return undefined;
+  const { minutes, exact, part } = found;
+  const certainty = reader.take('exactly') ? SURE : found.certainty;
+  // Only the night is kept as a fact: it can move "сегодня в 2 ночи" to the next day.
+  return { facts: { clock: { minutes, exact }, ...(part === 'night' && !reader.known.part && { part }) }, certainty, lead };
+}
+
+export function time(reader: Reader): Finding | undefined {
+  return reader.best([
+    () => reader.take('at') && timeAfter(reader, 'at'),
+    () => (reader.take('by') ?? reader.take('after')) && timeAfter(reader, 'by'),
+    () => reader.take('for') && timeAfter(reader, 'for'),
+    () => reader.take('from', entry => !entry.doubtful || reader.known.day !== undefined) && timeAfter(reader, 'from'),
+    () => timeAfter(reader),
+  ]);
+}
+
+/** "In the evening", "tonight", "this morning", and the "night" of "Friday night" but not of "movie night". */
+export function partOfDay(reader: Reader): Finding | undefined {
+  const isFor = reader.sees('for');
+  const part = reader.value('part');
+  if (part)
+    return isFor ? { facts: { part }, certainty: WEAK, lead: 'for' } : { facts: { part }, certainty: SURE };
+  const noun = (reader.known.day ?? reader.known.end ?? reader.known.pattern) && reader.value('partNoun');
+  if (noun)
+    return { facts: { part: noun }, certainty: LIKELY };
+  const lead = (reader.take('by') ?? reader.take('for'))?.sense;
+  const ofToday = reader.value('partOfToday') ?? (reader.takeValue('which', 'this') ? reader.value('partNoun') : undefined);
+  return ofToday && { facts: { day: { day: reader.setting.today }, part: ofToday }, certainty: SURE, lead };
+}
+
+export function endOfDay(reader: Reader): Finding | undefined {
+  const lead = (reader.take('by') ?? reader.take('at'))?.sense;
+  return reader.take('endOfDay') && { facts: { endOfDay: true }, certainty: lead ? SURE : LIKELY, lead };
+}

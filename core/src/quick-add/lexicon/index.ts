@@ -1,0 +1,69 @@
+import type { Language } from '../../model/records';
+import type { Lexicon, Sense, ValueOf } from './senses';
+import { groupBy } from '../../model/group-by';
+import { LANGUAGES } from '../../model/records';
+import { fold } from '../../text/fold';
+import { en } from './en';
+import { ru } from './ru';
+import { uk } from './uk';
+
+export type Entry<S extends Sense = Sense> = {
+  /** The keys of the tokens that spell it. */
+  keys: string[];
+  sense: S;
+  value: ValueOf<S>;
+  language: Language;
+  short: boolean;
+  doubtful: boolean;
+};
+
+const LEXICONS: Record<Language, Lexicon> = { en, uk, ru };
+
+/** How a word is looked up. People type `ё` as `е`, and the Ukrainian apostrophe in many ways or not at all. */
+export function keyOf(word: string): string {
+  return fold(word).replace(/ё/g, 'е').replace(/['`‘´"](?=[яюєї])/g, '');
+}
+
+function expand(spelling: string): string[] {
+  const [group, choices] = /\(([^()]*)\)/.exec(spelling) ?? [];
+  return group && choices ? choices.split('|').flatMap(choice => expand(spelling.replace(group, choice))) : [spelling];
+}
+
+function entriesFor(spellings: string, meaning: Pick<Entry, 'sense' | 'value' | 'language'>): Entry[] {
+  return keyOf(spellings).split(/,\s*/).flatMap(expand).map(spelling => ({
+    keys: spelling.replace(/\.?\??$/, '').match(/\d+(?:\/\d+)?|[a-z\u0400-\u04FF][a-z\u0400-\u04FF'~]*|\S/g) ?? [],
+    short: /\.\??$/.test(spelling),
+    doubtful: spelling.endsWith('?'),
+    ...meaning,
+  }));
+}
+
+function entriesOf(language: Language): Entry[] {
+  const senses = Object.entries(LEXICONS[language]) as [Sense, string | Record<string, string>][];
+  return senses.flatMap(([sense, words]) => typeof words === 'string'
+    ? entriesFor(words, { sense, value: true, language })
+    : Object.entries(words).flatMap(([value, spellings]) =>
+        entriesFor(spellings, { sense, value: /^\d/.test(value) ? Number(value) : value as Entry['value'], language })));
+}
+
+let byFirstKey: Map<string, Entry[]> | undefined;
+
+/** The entries of all languages that begin with this word. The index is built on first use, not as the app starts. */
+export function lookUp(key: string): Entry[] | undefined {
+  byFirstKey ??= groupBy(LANGUAGES.flatMap(entriesOf), entry => entry.keys[0] ?? '');
+  return byFirstKey.get(key);
+}
+
+/** Ukrainian and Russian verbs and counted nouns are known by their endings, not listed. */
+export const INFINITIVE = /(?:[аеиоуыя]ть|[аиіуяїйсз]ти)(?:ся|сь)?$/;
+export const COUNTED_NOUN = /..(?:[ая]х|ов|ів)$/;
+export const PREFIX = /^(?:що|пів|пол)/;
+
+/** Settles the few words that differ between the languages, such as "год": an hour or a year. */
+export function guessLanguage(text: string, fallback: Language): Language {
+  if (/[іїєґ]/i.test(text))
+    return 'uk';
+  if (/[ыэъё]|[аеиу]ть(?:ся)?\s/i.test(text))
+    return 'ru';
+  return /[аиуя]ти(?:ся|сь)?\s/i.test(text) ? 'uk' : fallback;
+}

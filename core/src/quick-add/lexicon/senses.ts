@@ -1,0 +1,83 @@
+export type Unit = 'minute' | 'hour' | 'day' | 'workday' | 'week' | 'fortnight' | 'month' | 'quarter' | 'year';
+/** `tonight` is the English night, which begins with the evening. */
+export type DayPart = 'morning' | 'lunch' | 'afternoon' | 'evening' | 'tonight' | 'night';
+export type Ordinal = 'ordinal' | 'dateOrdinal' | 'hourOrdinal';
+/** The kinds of preposition that can begin a deadline. */
+export type Lead = 'at' | 'on' | 'by' | 'until' | 'from' | 'for';
+
+type Values = {
+  number: number;
+  /** A count that is no numeral: "a couple of", "полтора". */
+  amount: number;
+  /** Any ordinal; one in a form that can be a day of the month; one in a form that can be an hour. */
+  ordinal: number;
+  dateOrdinal: number;
+  hourOrdinal: number;
+  /** What turns digits into an ordinal: the "th" of "5th". */
+  ending: Ordinal;
+  unit: Unit;
+  frequency: Unit;
+  /** Days from today. */
+  nearDay: number;
+  weekday: number;
+  weekdayPlural: number;
+  month: number;
+  /** A month that may stand before its day. */
+  leadingMonth: number;
+  which: 'this' | 'coming' | 'next';
+  edge: 'start' | 'middle' | 'end';
+  meridiem: 'am' | 'pm';
+  namedHour: number;
+  /** Minutes in "half" and "quarter". */
+  clockFraction: number;
+  /** "in the evening"; the "evening" of "Friday evening"; the "вечера" of "7 вечера"; "tonight"; "nightly". */
+  part: DayPart;
+  partNoun: DayPart;
+  partOfHour: DayPart;
+  partOfToday: DayPart;
+  partEachDay: DayPart;
+};
+
+type DayWord = 'article' | 'of' | 'inPeriod' | 'last' | 'afterNext' | 'weekend' | 'dateWord' | 'yearWord' | 'endOfDay';
+type ClockWord = 'after' | 'between' | 'hourWord' | 'exactly' | 'past' | 'to' | 'toward' | 'without';
+type SpanWord = 'in' | 'inHours' | 'fromNow' | 'countedFrom' | 'andAHalf' | 'spanEnd' | 'relativeTo';
+type RepeatWord = 'every' | 'once' | 'other' | 'onEach' | 'workdays' | 'weekends' | 'except' | 'lasting' | 'fromDone';
+type Joiner = 'and' | 'or' | 'through';
+type TitleWord = 'remind' | 'please' | 'remindOf' | 'abbreviation';
+
+/** Words around a would-be deadline that tell whether it is one. */
+type ContextWord
+  /** A fixed expression, never a deadline: "Black Friday". */
+  = | 'idiom'
+  /** What follows describes a noun: "the Friday report". */
+    | 'determiner'
+  /** What follows is a topic or in the past: "notes from Monday". */
+    | 'topic'
+  /** Starts a new part of the sentence, so what precedes does not describe or count it. */
+    | 'link' | 'verb'
+  /** The number before it is a quantity. */
+    | 'measure'
+  /** The number after it is a reference, a version, a ratio, an address or an operand. */
+    | 'label' | 'product' | 'ratio' | 'street' | 'arithmetic'
+  /** Opens a line whose hour is in the evening: "Dinner at 7". */
+    | 'eveningEvent';
+
+type Marker = Lead | DayWord | ClockWord | SpanWord | RepeatWord | Joiner | TitleWord | ContextWord;
+
+export type Sense = keyof Values | Marker;
+export type ValueOf<S extends Sense> = S extends keyof Values ? Values[S] : true;
+
+/**
+ * Each string lists spellings, separated by commas. `(a|b|)` stands for each of its choices. A final `.` marks
+ * an abbreviation (typed with or without the dot), `?` a word that often means something else, and `~` a prefix
+ * that is written together with the next word.
+ */
+export type Lexicon = { [S in keyof Values]?: Partial<Record<Values[S], string>> } & { [S in Marker]?: string };
+
+export function countFrom(first: number, spellings: string[]): Record<number, string> {
+  return Object.fromEntries(spellings.map((each, index) => [first + index, each]));
+}
+
+export function inflect(stems: Record<number, string>, ...endings: string[]): Record<number, string> {
+  return Object.fromEntries(Object.entries(stems).map(([value, stem]) => [value, endings.map(ending => stem + ending).join(',')]));
+}

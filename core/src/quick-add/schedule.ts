@@ -1,0 +1,83 @@
+import type { Day, Time } from '../model/records';
+import type { Pattern, Repeat } from '../tasks/repeat-rule';
+import type { WallClock } from '../time/zone';
+import type { Facts, NamedDay } from './grammar/facts';
+import { anchored, firstOccurrence } from '../tasks/repeat-dates';
+import { formatRepeat } from '../tasks/repeat-rule';
+import { minutesOf, partsOf, plusDays, timeFrom, weekdayOf } from '../time/days';
+import { minutesIn, WHOLE_DAY } from './day-parts';
+import { repeats } from './grammar/facts';
+import { plusSpan } from './grammar/spans';
+
+type Schedule = { dueDate: Day | null; dueTime: Time | null; repeatRule: string | null };
+
+const DAWN = 5 * 60;
+const STORABLE_DAY = /^(?:19|20|21)\d\d-/;
+
+/** Whether the day tells on which days the repeat falls, as in "monthly by the 10th", rather than bounding it. */
+function fillsCycle({ cycle, pattern }: Facts, named: NamedDay | undefined): boolean {
+  return !pattern && cycle !== undefined && named?.pattern?.unit === cycle.unit;
+}
+
+/** Whether the day after "until" ends a repeat. Otherwise it is the deadline. */
+export function endsRepeat(facts: Facts): boolean {
+  return repeats(facts) && (facts.day !== undefined || !fillsCycle(facts, facts.end));
+}
+
+function patternThrough(day: Day, unit: Pattern['unit']): Pattern {
+  const { month, date } = partsOf(day);
+  switch (unit) {
+    case 'daily':
+      return { unit };
+    case 'weekly':
+      return { unit, weekdays: [weekdayOf(day)] };
+    case 'monthly':
+      return { unit, on: date };
+    case 'yearly':
+      return { unit, on: { month, date } };
+  }
+}
+
+function lastDay(facts: Facts, first: Day): Day | null {
+  const { end, lasting } = facts;
+  if (end && endsRepeat(facts))
+    return end.day < first && end.pattern ? firstOccurrence(end.pattern, first) : end.day;
+  return lasting ? plusDays(plusSpan(first, lasting), -1) : null;
+}
+
+function series(facts: Facts, today: Day, soonest: Day): { first: Day; repeat: Repeat } {
+  const { cycle } = facts;
+  const named = endsRepeat(facts) ? facts.day : facts.end;
+  const [filling, start] = fillsCycle(facts, named) ? [named?.pattern, undefined] : [undefined, named?.day];
+  const pattern = facts.pattern ?? filling ?? patternThrough(start ?? today, cycle?.unit ?? 'daily');
+  const first = firstOccurrence(pattern, start ?? soonest);
+  const repeat: Repeat = {
+    // A yearly rule takes its day from the deadline, unless that would lose 29 February.
+    ...pattern.unit === 'yearly' && pattern.on?.date === partsOf(first).date ? { unit: 'yearly', on: null } : pattern,
+    every: cycle?.unit === pattern.unit ? cycle.every : 1,
+    fromDone: facts.fromDone ?? false,
+    until: lastDay(facts, first),
+  };
+  return { first, repeat: anchored(repeat, first) };
+}
+
+/** Midnight and the small hours of "tonight" fall on the day after the one named. */
+function spillsOver({ part }: Facts, minutes: number, hasPassed: boolean): boolean {
+  return minutes >= WHOLE_DAY || (minutes < DAWN && (part === 'tonight' || (part === 'night' && hasPassed)));
+}
+
+/** The deadline and repeat that the facts add up to, or null if they leave the years that a task can have. */
+export function scheduleOf(facts: Facts, now: WallClock, isEveningEvent: boolean): Schedule | null {
+  const { clock, part } = facts;
+  const usualPart = isEveningEvent && clock && clock.minutes < 11 * 60 ? 'evening' : 'afternoon';
+  const minutes = clock ?? part ? minutesIn(part ?? usualPart, clock) : null;
+  const hasPassed = minutes !== null && minutes % WHOLE_DAY <= minutesOf(now.time);
+  const soonest = hasPassed ? plusDays(now.day, 1) : now.day;
+  const { first, repeat } = repeats(facts) ? series(facts, now.day, soonest) : {};
+  const named = (facts.day ?? facts.end)?.day;
+  const spills = minutes !== null && spillsOver(facts, minutes, hasPassed && named === now.day);
+  const dueDate = first ?? (named && spills ? plusDays(named, 1) : named) ?? (minutes !== null || facts.endOfDay ? soonest : null);
+  if ([dueDate, repeat?.until].some(day => day && !STORABLE_DAY.test(day)))
+    return null;
+  return { dueDate, dueTime: minutes === null ? null : timeFrom(minutes % WHOLE_DAY), repeatRule: repeat ? formatRepeat(repeat) : null };
+}

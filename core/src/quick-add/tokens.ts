@@ -1,0 +1,121 @@
+import type { Language } from '../model/records';
+import type { Entry } from './lexicon';
+import type { Sense } from './lexicon/senses';
+import type { TextRange } from './types';
+import { keyOf, lookUp, PREFIX } from './lexicon';
+
+export type Token = TextRange & {
+  /** A literal is quoted, part of an idiom, or ruled out by the user. */
+  kind: 'word' | 'digits' | 'sign' | 'tag' | 'priority' | 'literal';
+  text: string;
+  key: string;
+  /** No space before it. */
+  glued: boolean;
+  /** Whether a match may begin or end here, which it may not inside a link, a file name or a phone number. */
+  opens: boolean;
+  closes: boolean;
+  /** The lexicon's entries that begin here, longest first. */
+  entries: readonly Entry[];
+};
+
+const TAG = /#[^\s#.,;:!?()[\]{}"«»“”…]+(?:\.[a-z\d]+)*/;
+const DIGITS = /\d{4}-\d\d?-\d\d?(?!\d)|\d\d?-\d\d?-\d{4}(?!\d)|\d+(?:[.,:/]\d+)*/;
+const LETTERS = /[a-zA-Z\u00C0-\u024F\u0400-\u04FF][\u0300-\u036Fa-zA-Z\u00C0-\u024F\u0400-\u04FF]*/;
+const WORD = `${LETTERS.source}(?:(?:['’ʼ\`‘´]|"(?=[яюєї]))${LETTERS.source})*`;
+const TOKEN = new RegExp(`(${TAG.source})|(![1-3](?!\\d))|(${DIGITS.source})|(?<=\\d)T(?=\\d)|(${WORD})|[\\S\\n]`, 'g');
+/** An issue's number or a colour. */
+const NOT_A_TAG = /^#(?:[\d\-+*/=_'<>@$%&]+|(?=.*\d)[\da-f]{6})$/i;
+const QUOTED = /«[^«»]*»|„[^„“”]*[“”]|“[^“”]*”|(?<![^\s(])(?:"[^"]*"|`[^`]*`|['‘][^'‘’]*['’](?![^\s.,;:!?)]))/g;
+const NO_ENTRIES: readonly Entry[] = [];
+/** Signs that part words even with no space beside them. `t` stands inside an ISO timestamp. */
+const PARTING = ',;—\nt';
+
+export function isSign(token: Token | undefined, signs: string): boolean {
+  return token?.kind === 'sign' && signs.includes(token.key);
+}
+
+export function means(token: Token | undefined, ...senses: Sense[]): boolean {
+  return token !== undefined && token.entries.some(entry => senses.includes(entry.sense));
+}
+
+export const isNumeral = (token: Token | undefined): boolean => token?.kind === 'digits' || means(token, 'number');
+
+const hasCapitals = (text: string): boolean => text !== text.toLowerCase();
+
+export function isShouted(token: Token | undefined): boolean {
+  return token?.kind === 'word' && token.text.length > 1 && token.text === token.text.toUpperCase();
+}
+
+export function isCapitalised(token: Token | undefined): boolean {
+  return token?.kind === 'word' && token.text.length > 1 && hasCapitals(token.text.charAt(0)) && !hasCapitals(token.text.slice(1));
+}
+
+function kindOf([text, tag, priority, digits, word]: RegExpExecArray): Token['kind'] {
+  if (tag)
+    return NOT_A_TAG.test(text) ? 'word' : 'tag';
+  if (priority)
+    return 'priority';
+  return digits ? 'digits' : word ? 'word' : 'sign';
+}
+
+/** Parts "щосереди" into "every" and "Wednesday", and "полвосьмого" into "half" and "eighth". */
+function splitPrefix(token: Token): Token[] {
+  const prefix = PREFIX.exec(token.key)?.[0];
+  const key = token.key.slice(prefix?.length);
+  if (!prefix || lookUp(token.key) || !lookUp(key))
+    return [token];
+  const middle = token.start + prefix.length;
+  return [
+    { ...token, end: middle, text: token.text.slice(0, prefix.length), key: `${prefix}~` },
+    { ...token, start: middle, text: token.text.slice(prefix.length), key, glued: true },
+  ];
+}
+
+function split(line: string): Token[] {
+  const tokens: Token[] = [];
+  for (const found of line.matchAll(TOKEN)) {
+    const { 0: text, index: start } = found;
+    const previous = tokens.at(-1);
+    const glued = previous?.end === start;
+    const kind = kindOf(found);
+    const opens = !glued || previous.kind === 'tag' || isSign(previous, PARTING) || (isSign(previous, '([~') && previous.opens);
+    const key = kind === 'digits' ? text : keyOf(text);
+    const token = { kind, text, key, start, end: start + text.length, glued, opens, closes: true, entries: NO_ENTRIES };
+    tokens.push(...splitPrefix(kind === 'tag' && !opens ? { ...token, kind: 'word' } : token));
+  }
+  tokens.reduceRight<Token | undefined>((next, token) => {
+    token.closes = !next?.glued || isSign(next, PARTING) || (isSign(next, '.:!?)]…') && next.closes) || next.key >= '\u2190';
+    if (token.kind === 'priority' && !(token.opens && token.closes))
+      token.kind = 'word';
+    return token;
+  }, undefined);
+  return tokens;
+}
+
+function makeLiteral(token: Token): void {
+  token.kind = 'literal';
+  token.key = '';
+}
+
+export function tokenize(line: string, language: Language, literal: readonly TextRange[]): Token[] {
+  const tokens = split(line);
+  const isLiteral = new Uint8Array(line.length);
+  for (const { start, end } of literal)
+    isLiteral.fill(1, start, end);
+  for (const { 0: quoted, index } of line.matchAll(QUOTED))
+    isLiteral.fill(1, index, index + quoted.length);
+  if (isLiteral.includes(1))
+    tokens.filter(({ start, end }) => isLiteral.subarray(start, end).includes(1)).forEach(makeLiteral);
+
+  tokens.forEach((token, at) => {
+    const entries = lookUp(token.key)
+      ?.filter(entry => entry.keys.every((key, offset) => tokens[at + offset]?.key === key))
+      .sort((a, b) => b.keys.length - a.keys.length || Number(b.language === language) - Number(a.language === language));
+    const idiom = entries?.find(entry => entry.sense === 'idiom');
+    if (idiom)
+      tokens.slice(at, at + idiom.keys.length).forEach(makeLiteral);
+    else
+      token.entries = entries ?? NO_ENTRIES;
+  });
+  return tokens;
+}

@@ -1,0 +1,26 @@
+import type { DateOrder, Day, Language, Priority, Time } from '../model/records';
+
+/** UTF-16 offsets into the text as given. */
+export type TextRange = { start: number; end: number };
+/** A filler is a lead-in, a final full stop or a stranded comma. */
+export type Match = TextRange & { kind: 'deadline' | 'repeat' | 'priority' | 'tag' | 'filler' };
+
+export type QuickAddOptions = {
+  now: Date;
+  timeZone: string;
+  language: Language;
+  dateOrder?: DateOrder | null;
+  /** Nothing inside these ranges is recognised: that is how removing a chip returns its words to the title. */
+  literal?: readonly TextRange[];
+};
+
+export type QuickAddResult = {
+  title: string;
+  tags: string[];
+  priority: Priority;
+  dueDate: Day | null;
+  dueTime: Time | null;
+  repeatRule: string | null;
+  /** Everything taken out of the title: sorted, disjoint, prepositions included. */
+  matches: Match[];
+};
