@@ -23,6 +23,11 @@ export type Change = Edit & { updatedAt: Instant };
 /** What commands take from the outside world. */
 export type Context = { now: Date; newId: () => string };
 
+/** A tag that a task got with a copy of another, told from one that a person added by carrying its `createdAt`. */
+export function isCopiedTag({ entity, create, fields }: Edit): boolean {
+  return entity === 'taskTag' && create === true && fields.createdAt !== undefined;
+}
+
 export function keyOf({ entity, id }: { entity: Entity; id: string }): string {
   return `${entity}:${id}`;
 }

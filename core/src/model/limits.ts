@@ -9,6 +9,9 @@ export const LIMITS = {
   remindersPerTask: 10,
   reminderOffsetMinutes: 366 * 24 * 60,
   tasksPerAccount: 100_000,
+  /** Dates run from the start of the first of these years to the end of the last. */
+  firstYear: 1900,
+  lastYear: 2199,
   trashDays: 30,
   changesPerPush: 1000,
   /** Characters of JSON that a device puts in one push. */

@@ -21,8 +21,8 @@ function nameSchema(max: number): z.ZodString {
   return textSchema(max).refine(text => text.trim() !== '', 'Must not be empty');
 }
 
-const inRange = (date: string): boolean => date >= '1900' && date < '2200';
-const OUT_OF_RANGE = 'Must fall in the years 1900 to 2199';
+const inRange = (date: string): boolean => date >= `${LIMITS.firstYear}` && date < `${LIMITS.lastYear + 1}`;
+const OUT_OF_RANGE = `Must fall in the years ${LIMITS.firstYear} to ${LIMITS.lastYear}`;
 
 export const idSchema = z.guid().toLowerCase();
 export const daySchema = z.iso.date().refine(inRange, OUT_OF_RANGE);

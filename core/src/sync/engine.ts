@@ -1,11 +1,11 @@
-import type { Change, Edit } from '../model/changes';
+import type { Edit } from '../model/changes';
 import type { Planner } from '../model/planner';
-import type { DeviceStorage, RefusedChange } from './device-storage';
-import type { Rejection, SyncReply, SyncRequest } from './protocol';
-import { keyOf } from '../model/changes';
+import type { DeviceStorage, Page, RefusedChange } from './device-storage';
+import type { SyncReply, SyncRequest } from './protocol';
 import { EMPTY_PLANNER } from '../model/planner';
 import { itemsOn } from './device-storage';
 import { Outbox } from './outbox';
+import { describeRefusals } from './refusals';
 import { Replica } from './replica';
 import { StampClock } from './stamp-clock';
 
@@ -40,6 +40,16 @@ export type EngineParts = {
   onState?: (state: SyncState) => void;
 };
 
+function hadRoom(write: () => void): boolean {
+  try {
+    write();
+    return true;
+  }
+  catch {
+    return false;
+  }
+}
+
 /** One device's side of sync. It has no timers: its owner decides when to call `sync`. */
 export class SyncEngine {
   state: SyncState = INITIAL_SYNC_STATE;
@@ -47,6 +57,8 @@ export class SyncEngine {
   private readonly outbox: Outbox;
   private readonly replica: Replica;
   private cursor = 0;
+  /** Where the stored copy stopped, while it lacks records that there was no room for. */
+  private unsavedFrom: number | null = null;
   private running: Promise<void> | null = null;
   private askedAgain = false;
   private closed = false;
@@ -68,15 +80,12 @@ export class SyncEngine {
   /** Stores the edits in the outbox, then shows them. Returns false, and shows nothing, if they could not be stored. */
   commit(edits: readonly Edit[]): boolean {
     const changes = this.clock.stamp(edits, this.replica.planner);
-    try {
-      this.outbox.add(changes);
-    }
-    catch {
+    if (!hadRoom(() => this.outbox.add(changes))) {
       this.publish({ storageFull: true });
       return false;
     }
     this.replica.overlay(changes);
-    this.publish({});
+    this.publish({ storageFull: this.unsavedFrom !== null });
     return true;
   }
 
@@ -139,39 +148,33 @@ export class SyncEngine {
       return false;
 
     this.clock.correct(serverTime, sentAt);
-    const refused = rejected.flatMap(rejection => this.describe(rejection, changes[rejection.index]));
+    const refused = describeRefusals(rejected, changes, this.replica.planner)
+      .filter(({ key }) => !this.state.refused.some(each => each.key === key));
     this.cursor = cursor;
     this.replica.rebase(records, [], this.outbox.changes());
     this.publish(refused.length > 0 ? { refused: [...this.state.refused, ...refused] } : {});
 
-    let { storageFull } = this.state;
-    try {
-      refused.forEach(each => storage.refused.put(each));
-      storage.clockOffset.set(this.clock.offset);
-      if (records.length > 0) {
-        await storage.records.save({ from, cursor, records });
-        storageFull = false;
-      }
-    }
-    catch {
-      storageFull = true;
-    }
-
+    const storageFull = records.length > 0 || this.unsavedFrom !== null ? !await this.save({ from, cursor, records }) : this.state.storageFull;
+    if (this.closed)
+      return false;
     // Only now, so that a device switched off in between still has the change in one place or the other.
     this.outbox.acknowledge(entries);
     this.replica.rebase([], changes, this.outbox.changes());
-    this.publish({ storageFull });
+    // After that, so that a refused text can have the room that its change took.
+    const noted = hadRoom(() => {
+      refused.forEach(each => storage.refused.put(each));
+      storage.clockOffset.set(this.clock.offset);
+    });
+    this.publish({ storageFull: storageFull || !noted });
     return more;
   }
 
-  private describe({ code }: Rejection, change: Change | undefined): RefusedChange[] {
-    if (!change)
-      return [];
-    const key = `${change.updatedAt}-${keyOf(change)}`;
-    const typed: Record<string, unknown> = change.fields;
-    const shown: Record<string, unknown> = this.replica.planner[change.entity].get(change.id) ?? {};
-    const text = [typed.title ?? typed.name ?? shown.title ?? shown.name, typed.notes].filter(Boolean).join('\n');
-    return this.state.refused.some(each => each.key === key) ? [] : [{ key, code, text }];
+  /** Stores the page with whatever could not be stored before it. Returns false if there is no room. */
+  private async save(page: Page): Promise<boolean> {
+    const from = this.unsavedFrom ?? page.from;
+    const records = this.unsavedFrom === null ? page.records : this.replica.confirmedAfter(from);
+    this.unsavedFrom = await this.parts.storage.records.save({ from, cursor: page.cursor, records }).then(() => null, () => from);
+    return this.unsavedFrom === null;
   }
 
   private publish(update: Partial<SyncState>): void {

@@ -1,12 +1,13 @@
 import type { Change } from '../model/changes';
 import type { SyncRecord } from '../model/records';
+import { isCopiedTag } from '../model/changes';
 import { DEFAULTS, REQUIRED } from '../model/defaults';
 import { isLive } from '../model/records';
 import { groupOf } from './field-groups';
 import { ChangeRefused } from './protocol';
 import { settleTask } from './settle-task';
 
-/** When each field group was last set, in milliseconds. A group that is absent yields to any edit. */
+/** When each field group was last set, and `create` last came or was withdrawn, in milliseconds. An absent one yields to any edit. */
 export type Stamps = Record<string, number>;
 export type Stamped<R extends SyncRecord = SyncRecord> = { record: R; stamps: Stamps };
 
@@ -23,6 +24,8 @@ function byGroup({ createdAt: _, ...fields }: Fields): Map<string, Fields> {
   }
   return groups;
 }
+
+const outlastsCreate = ({ removal }: Fields): boolean => removal === 'trash' || removal === 'erased';
 
 function touched(record: SyncRecord, { updatedAt }: Change): SyncRecord {
   return updatedAt > record.updatedAt ? { ...record, updatedAt } : record;
@@ -45,32 +48,35 @@ function makeRecord(change: Change, userId: string): Stamped {
     throw new ChangeRefused('unknown_record', `fields.${missing}: Required, as there is no such ${entity} yet`);
   const groups = byGroup(given);
   const frame = { entity, id, version: 0, createdAt: given.createdAt ?? updatedAt, updatedAt, deletedAt: null };
-  const blank = { ...frame, ...DEFAULTS[entity]({ userId, at: updatedAt }, given) } as SyncRecord;
+  const untouched = entity === 'task' && change.create && { pristine: true };
+  const blank = { ...frame, ...DEFAULTS[entity]({ userId, at: updatedAt }, given), ...untouched } as SyncRecord;
   // What `create` writes is only a starting point: an edit wins over it whichever was made first.
-  const stamped = change.create ? ['deletedAt'] : [...groups.keys()];
+  const stamped = change.create ? ['create'] : [...groups.keys()];
   return {
     record: withFields(blank, Object.assign({}, ...groups.values()), change),
-    stamps: Object.fromEntries(stamped.map(group => [group, Date.parse(updatedAt)])),
+    stamps: isCopiedTag(change) ? {} : Object.fromEntries(stamped.map(group => [group, Date.parse(updatedAt)])),
   };
 }
 
 function createAgain(current: Stamped, change: Change): Stamped {
   const { record, stamps } = current;
   const stamp = Date.parse(change.updatedAt);
-  if (stamp <= (stamps.deletedAt ?? 0) || (record.entity === 'task' && record.removal === 'trash'))
+  if (isCopiedTag(change) || stamp <= Math.max(stamps.create ?? 0, stamps.deletedAt ?? 0))
     return current;
   // Noted on a live record too, so that an earlier removal still on its way does not win.
-  const raised = { ...stamps, deletedAt: stamp };
-  if (isLive(record))
+  const raised = { ...stamps, create: stamp };
+  if (isLive(record) || outlastsCreate(record))
     return { record: touched(record, change), stamps: raised };
   const unedited = [...byGroup(change.fields)].filter(([group]) => !(group in stamps)).map(([, fields]) => fields);
   return { record: withFields(record, Object.assign({}, ...unedited, { deletedAt: null }), change), stamps: raised };
 }
 
 function wins({ record, stamps }: Stamped, [group, fields]: [string, Fields], stamp: number): boolean {
-  if (fields.removal === 'undo' && record.entity === 'task' && !record.pristine)
-    return false;
+  if (fields.removal === 'undo')
+    return record.entity === 'task' && record.pristine && stamp > (stamps.create ?? 0);
   if (FIXED_IDENTITY.includes(record.entity) && group !== 'deletedAt')
+    return false;
+  if (fields.deletedAt && !outlastsCreate(fields) && stamp < (stamps.create ?? 0))
     return false;
   if (stamp !== stamps[group])
     return stamp > (stamps[group] ?? 0);
@@ -85,10 +91,22 @@ function update(current: Stamped, change: Change): Stamped {
   const won = [...byGroup(change.fields)].filter(group => wins(current, group, stamp));
   if (won.length === 0)
     return current;
-  return {
-    record: withFields(current.record, Object.assign({}, ...won.map(([, fields]) => fields)), change),
-    stamps: { ...current.stamps, ...Object.fromEntries(won.map(([group]) => [group, stamp])) },
-  };
+  const record = withFields(current.record, Object.assign({}, ...won.map(([, fields]) => fields)), change);
+  // Sent again, a change ties with itself, and may win over the tidied form in which it was stored.
+  if (won.every(([group]) => current.stamps[group] === stamp) && JSON.stringify(record) === JSON.stringify(current.record))
+    return current;
+  // A withdrawal answers a `create`, and like one it outweighs nothing that a person did.
+  const raised = won.map(([group, fields]) => [fields.removal === 'undo' ? 'create' : group, stamp]);
+  return { record, stamps: { ...current.stamps, ...Object.fromEntries(raised) } };
+}
+
+/**
+ * For what the server decides by itself. Each field that it changes gains half a millisecond: the edit
+ * that it overrules loses if it is sent again, and every later edit still wins.
+ */
+export function overrule({ record: before, stamps }: Stamped, record: SyncRecord): Stamped {
+  const moved = Object.entries(stamps).filter(([group]) => (before as Fields)[group] !== (record as Fields)[group]);
+  return { record, stamps: { ...stamps, ...Object.fromEntries(moved.map(([group, stamp]) => [group, Math.floor(stamp) + 0.5])) } };
 }
 
 /**

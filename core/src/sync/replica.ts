@@ -1,6 +1,7 @@
 import type { Change } from '../model/changes';
 import type { Planner } from '../model/planner';
 import type { Entity, SyncRecord } from '../model/records';
+import type { Stamped } from './merge';
 import { keyOf } from '../model/changes';
 import { groupBy } from '../model/group-by';
 import { EMPTY_PLANNER, withRecords } from '../model/planner';
@@ -33,28 +34,33 @@ export class Replica {
     this.show([...newer, ...alsoAffected], unsent, target => this.confirmed.get(keyOf(target)));
   }
 
+  confirmedAfter(cursor: number): SyncRecord[] {
+    return [...this.confirmed.values()].filter(record => record.version > cursor);
+  }
+
   private show(targets: Target[], changes: Change[], baseOf: (target: Target) => SyncRecord | undefined): void {
     const changesByKey = groupBy(changes, keyOf);
     const shown: SyncRecord[] = [];
     const dropped: Target[] = [];
     for (const [key, target] of new Map(targets.map(each => [keyOf(each), each]))) {
-      const record = (changesByKey.get(key) ?? []).reduce(this.apply, baseOf(target));
-      if (record)
-        shown.push(record);
+      const base = baseOf(target);
+      const merged = (changesByKey.get(key) ?? []).reduce(this.apply, base && { record: base, stamps: {} });
+      if (merged)
+        shown.push(merged.record);
       else
         dropped.push(target);
     }
     this.planner = withRecords(this.planner, shown, dropped);
   }
 
-  private readonly apply = (record: SyncRecord | undefined, change: Change): SyncRecord | undefined => {
+  private readonly apply = (current: Stamped | undefined, change: Change): Stamped | undefined => {
     try {
-      return mergeChange(record && { record, stamps: {} }, change, this.userId).record;
+      return mergeChange(current, change, this.userId);
     }
     catch (error) {
       // The server has the last word, and tells the user if it refuses the change too.
       if (error instanceof ChangeRefused)
-        return record;
+        return current;
       throw error;
     }
   };

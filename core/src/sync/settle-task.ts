@@ -41,6 +41,6 @@ export function settleTask(task: Task, written: FieldsOf<'task'>, change: Change
     repeatRule: task.dueDate === null ? null : task.repeatRule,
     reminderOffsets: written.reminderOffsets ? [...new Set(written.reminderOffsets)] : task.reminderOffsets,
     completedAt: task.status === 'done' ? task.completedAt ?? change.updatedAt : null,
-    pristine: change.create === true || (task.pristine && written.removal === 'undo'),
+    pristine: task.pristine && (change.create === true || written.removal === 'undo'),
   };
 }

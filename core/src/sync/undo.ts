@@ -1,5 +1,6 @@
 import type { Edit } from '../model/changes';
 import type { Planner } from '../model/planner';
+import { isCopiedTag } from '../model/changes';
 import { isLive } from '../model/records';
 import { fieldsGroupedWith } from './field-groups';
 
@@ -13,9 +14,9 @@ function reverse(before: Planner, edit: Edit, now: Date): Edit[] {
     const names = Object.keys(edit.fields).flatMap(fieldsGroupedWith).filter(name => name in values);
     return [{ entity, id, fields: Object.fromEntries(names.map(name => [name, values[name]])) }];
   }
-  // A tag may be in use elsewhere by now, and a copied subtask leaves with its parent.
+  // A tag may be in use elsewhere by now, and what was copied to a next instance leaves with it.
   const leavesWithParent = edit.entity === 'task' && edit.create && edit.fields.parentId && before.task.get(edit.fields.parentId)?.deletedAt !== null;
-  if ((previous && isLive(previous)) || entity === 'tag' || leavesWithParent)
+  if ((previous && isLive(previous)) || entity === 'tag' || leavesWithParent || isCopiedTag(edit))
     return [];
   const deletedAt = now.toISOString();
   return [entity === 'task'

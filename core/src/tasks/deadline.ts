@@ -1,6 +1,7 @@
 import type { Edit } from '../model/changes';
 import type { Day, Task, Time } from '../model/records';
 import type { WallClock } from '../time/zone';
+import { editTask } from './edit';
 
 export type Deadline = { dueDate: Day | null; dueTime: Time | null };
 
@@ -16,6 +17,9 @@ export function isOverdue(task: Task, now: WallClock): boolean {
 }
 
 export function setDeadline(task: Task, { dueDate, dueTime }: Deadline): Edit[] {
-  const needsReminder = task.dueDate === null && dueDate !== null && task.reminderOffsets.length === 0;
-  return [{ entity: 'task', id: task.id, fields: { dueDate, dueTime, ...(needsReminder && { reminderOffsets: [0] }) } }];
+  // The repeat goes in so many words, so that an undo brings it back.
+  if (dueDate === null)
+    return editTask(task.id, { dueDate, dueTime: null, repeatRule: null });
+  const needsReminder = task.dueDate === null && task.reminderOffsets.length === 0;
+  return editTask(task.id, { dueDate, dueTime, ...(needsReminder && { reminderOffsets: [0] }) });
 }

@@ -1,5 +1,6 @@
 import type { Day } from '../model/records';
 import type { Pattern, Repeat } from './repeat-rule';
+import { LIMITS } from '../model/limits';
 import { dayFrom, daysBetween, monthLength, monthStart, partsOf, plusDays, plusMonths, weekdayOf, weekStart } from '../time/days';
 
 type Period = {
@@ -66,7 +67,7 @@ function afterCompletion(repeat: Repeat, today: Day): Day {
 export function nextOccurrence(repeat: Repeat, due: Day, today: Day): Day | null {
   const dayAfter = plusDays(due, 1);
   const next = repeat.fromDone ? afterCompletion(repeat, today) : firstFrom(repeat, due, today > dayAfter ? today : dayAfter);
-  return repeat.until !== null && next > repeat.until ? null : next;
+  return (repeat.until !== null && next > repeat.until) || partsOf(next).year > LIMITS.lastYear ? null : next;
 }
 
 /** A bare `yearly` takes its day from the deadline, which would lose 29 February in the first common year. */

@@ -9,7 +9,7 @@ import { editTask } from './edit';
 import { subtasksOf } from './queries';
 import { anchored, nextOccurrence } from './repeat-dates';
 import { formatRepeat, parseRepeat } from './repeat-rule';
-import { addTag, removeTag, tagsOf } from './tags';
+import { copyTags, removeTag, tagsOf } from './tags';
 
 type NextTurn = { dueDate: Day; repeatRule: string; shiftDays: number };
 
@@ -22,7 +22,8 @@ function nextTurn({ repeatRule, dueDate }: Task, today: Day): NextTurn | null {
   return next === null ? null : { dueDate: next, repeatRule: formatRepeat(series), shiftDays: daysBetween(dueDate, next) };
 }
 
-function withdraw(task: Task, now: Date): Edit[] {
+/** Takes back a next instance. It is not in the trash: only completing its predecessor again brings it back. */
+export function withdraw(task: Task, now: Date): Edit[] {
   return editTask(task.id, { deletedAt: now.toISOString(), removal: 'undo' });
 }
 
@@ -40,13 +41,9 @@ const CARRIED_OVER = [
   'sortIndex',
 ] as const;
 
-function copyForward(planner: Planner, task: Task, differences: FieldsOf<'task'>): Edit[] {
-  const id = successorId(task.id);
+function copyOf(task: Task, differences: FieldsOf<'task'>): Edit {
   const kept: FieldsOf<'task'> = Object.fromEntries(CARRIED_OVER.map(name => [name, task[name]]));
-  return [
-    { entity: 'task', id, create: true, fields: { ...kept, ...differences } },
-    ...tagsOf(planner, task.id).flatMap(tag => addTag(planner, id, tag.name)),
-  ];
+  return { entity: 'task', id: successorId(task.id), create: true, fields: { ...kept, ...differences } };
 }
 
 /** A withdrawn instance comes back as it was made, so it has to lose what its predecessor has lost since. */
@@ -60,25 +57,28 @@ function dropStaleParts(planner: Planner, task: Task, now: Date): Edit[] {
   ];
 }
 
-function makeSuccessor(planner: Planner, task: Task, now: Date): Edit[] {
+export function makeSuccessor(planner: Planner, task: Task, now: Date): Edit[] {
   const turn = nextTurn(task, todayOf(planner, now));
   const id = successorId(task.id);
   const existing = planner.task.get(id);
   if (!turn || (existing && existing.removal !== 'undo'))
     return [];
-  return [
-    ...copyForward(planner, task, { dueDate: turn.dueDate, repeatRule: turn.repeatRule }),
-    ...subtasksOf(planner, task.id).flatMap(subtask => copyForward(planner, subtask, {
-      parentId: id,
-      dueDate: subtask.dueDate && plusDays(subtask.dueDate, turn.shiftDays),
-    })),
-    ...existing ? dropStaleParts(planner, task, now) : [],
+  const instance = copyOf(task, { dueDate: turn.dueDate, repeatRule: turn.repeatRule });
+  const parts = [
+    ...copyTags(planner, task, id),
+    ...subtasksOf(planner, task.id).flatMap(subtask => [
+      copyOf(subtask, { parentId: id, dueDate: subtask.dueDate && plusDays(subtask.dueDate, turn.shiftDays) }),
+      ...copyTags(planner, subtask, successorId(subtask.id)),
+    ]),
   ];
+  // The parts are renewed while the instance is still withdrawn: once it is live, nothing overwrites them.
+  return existing ? [...parts, ...dropStaleParts(planner, task, now), instance] : [instance, ...parts];
 }
 
 function withdrawSuccessor(planner: Planner, task: Task, now: Date): Edit[] {
   const successor = planner.task.get(successorId(task.id));
-  if (!successor || !isLive(successor))
+  // Under another parent it is the copy that the parent's repeat made.
+  if (!successor || !isLive(successor) || successor.parentId !== task.parentId)
     return [];
   const family = [successor, ...subtasksOf(planner, successor.id)];
   const tagNames = (each: Task): string => tagsOf(planner, each.id).map(tag => tag.name).join(' ');
@@ -100,5 +100,12 @@ export function setStatus(planner: Planner, { task, status }: { task: Task; stat
 export function skipOccurrence(planner: Planner, task: Task, now: Date): Edit[] {
   const today = todayOf(planner, now);
   const turn = nextTurn(task, task.dueDate !== null && task.dueDate > today ? task.dueDate : today);
-  return turn ? editTask(task.id, { dueDate: turn.dueDate, dueTime: task.dueTime, repeatRule: turn.repeatRule }) : [];
+  if (!turn)
+    return [];
+  const { dueDate, repeatRule, shiftDays } = turn;
+  return [
+    ...editTask(task.id, { dueDate, dueTime: task.dueTime, ...repeatRule !== task.repeatRule && { repeatRule } }),
+    ...subtasksOf(planner, task.id).flatMap(each =>
+      each.dueDate === null ? [] : editTask(each.id, { dueDate: plusDays(each.dueDate, shiftDays), dueTime: each.dueTime })),
+  ];
 }

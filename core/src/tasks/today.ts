@@ -6,6 +6,7 @@ import { userOf } from '../model/planner';
 import { plusDays } from '../time/days';
 import { instantOf } from '../time/zone';
 import { isPast, setDeadline } from './deadline';
+import { editTask } from './edit';
 import { byLatestCompletion, byUrgency } from './order';
 import { presentTasks } from './queries';
 
@@ -48,6 +49,8 @@ export function planDay(planner: Pick<Planner, 'task' | 'user'>, now: WallClock)
 export function moveToToday(tasks: readonly Task[], now: WallClock): Edit[] {
   return tasks.flatMap((task) => {
     const sameTime = { dueDate: now.day, dueTime: task.dueTime };
-    return setDeadline(task, isPast(sameTime, now) ? { dueDate: now.day, dueTime: null } : sameTime);
+    // A bare `yearly` takes its day from the deadline, and catching up on a birthday must not move the next one.
+    const anchor = task.repeatRule === 'yearly' && task.dueDate ? editTask(task.id, { repeatRule: `yearly:${task.dueDate.slice(5)}` }) : [];
+    return [...setDeadline(task, isPast(sameTime, now) ? { dueDate: now.day, dueTime: null } : sameTime), ...anchor];
   });
 }

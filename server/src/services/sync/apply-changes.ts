@@ -1,10 +1,11 @@
 import type { Change } from '@pora/core/model/changes';
 import type { StoredRecord, WorkingSet } from './working-set';
+import { isCopiedTag } from '@pora/core/model/changes';
 import { LIMITS } from '@pora/core/model/limits';
-import { mergeChange } from '@pora/core/sync/merge';
+import { mergeChange, overrule } from '@pora/core/sync/merge';
 import { ChangeRefused } from '@pora/core/sync/protocol';
 import { digestOf } from '../../lib/secrets';
-import { cascadeFrom, inPlace } from './cascade';
+import { cascadeFrom, inPlace, touchOwner } from './cascade';
 import { checkRecord, identityOf } from './check-record';
 
 const markOf = (change: Change): string => digestOf(JSON.stringify(change)).slice(0, 10);
@@ -33,8 +34,10 @@ function applyChange(set: WorkingSet, claimed: Change, { now, identities }: { no
 
   const record = merged.record.entity === 'task' ? inPlace(set, merged.record) : merged.record;
   const clamped = change === claimed ? current?.clamped : [...current?.clamped ?? [], markOf(claimed)].slice(-LIMITS.changesPerPush);
-  set.put({ record, stamps: merged.stamps, clamped }, change.updatedAt);
+  set.put({ ...overrule(merged, record), clamped }, change.updatedAt);
   cascadeFrom(set, record, change.updatedAt);
+  if (!isCopiedTag(change))
+    touchOwner(set, record, change.updatedAt);
 }
 
 /** Applies the changes in order, and returns those that were refused with the reason for each. */

@@ -18,7 +18,20 @@ export function inPlace(set: WorkingSet, task: Task): Task {
   const parent = task.parentId === null ? undefined : set.get('task', task.parentId);
   if (parent)
     return underParent(task, parent);
+  if (task.parentId === null && task.removal === 'parent')
+    return inPlace(set, { ...task, deletedAt: null, removal: null });
   return isLive(task) && set.get('category', task.categoryId)?.deletedAt ? { ...task, categoryId: inboxId(set.userId) } : task;
+}
+
+/** Editing a task's tags or subtasks touches the task. Tags changed while it is withdrawn are only being renewed. */
+export function touchOwner(set: WorkingSet, part: SyncRecord, at: Instant): void {
+  const ownerId = part.entity === 'taskTag' ? part.taskId : part.entity === 'task' && !part.pristine && part.parentId;
+  const owner = ownerId ? set.get('task', ownerId) : undefined;
+  if (owner?.pristine && (isLive(owner) || part.entity === 'task')) {
+    const touched = { ...owner, pristine: false };
+    set.overwrite(touched, at);
+    touchOwner(set, touched, at);
+  }
 }
 
 /** Carries a change of a list on to its tasks, and of a task on to its subtasks. */

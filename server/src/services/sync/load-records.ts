@@ -37,6 +37,7 @@ function valuesOf(column: Column, entity: Entity, condition: SQL): SQL {
 }
 
 const selectWanted = prepared((db) => {
+  const linkedTasks = valuesOf(taskTags.taskId, 'taskTag', within(taskTags.id, 'taskTag'));
   const sources: [Entity, SQL][] = [
     ['user', sql`true`],
     ['settings', sql`true`],
@@ -46,6 +47,8 @@ const selectWanted = prepared((db) => {
     ['task', within(tasks.id, 'task')],
     ['task', within(tasks.parentId, 'task')],
     ['task', sql`${tasks.id} = ${valuesOf(tasks.parentId, 'task', within(tasks.id, 'task'))}`],
+    ['task', sql`${tasks.id} = ${linkedTasks}`],
+    ['task', sql`${tasks.id} = ${valuesOf(tasks.parentId, 'task', sql`${tasks.id} = ${linkedTasks}`)}`],
     ['task', within(tasks.categoryId, 'tasksInCategories')],
     ['tag', within(tags.id, 'tag')],
     ['tag', within(tags.name, 'tagNames')],

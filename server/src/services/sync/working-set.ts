@@ -3,6 +3,7 @@ import type { Entity, Instant, RecordOf, SyncRecord } from '@pora/core/model/rec
 import type { MergeState } from '../../db/schema/planner';
 import { keyOf } from '@pora/core/model/changes';
 import { EMPTY_PLANNER, withRecords } from '@pora/core/model/planner';
+import { overrule } from '@pora/core/sync/merge';
 
 export type StoredRecord = MergeState & { record: SyncRecord };
 
@@ -58,9 +59,14 @@ export class WorkingSet {
     this.hold(entry);
   }
 
-  /** Writes what the server decides by itself. No field's stamp moves, so it wins no conflict with a user's edit. */
+  /** Writes what the server decides by itself, which wins no conflict with a user's later edit. */
   overwrite(record: SyncRecord, at: Instant): void {
-    this.put({ stamps: {}, ...this.entry(record), record }, at);
+    const current = this.entry(record) ?? { record, stamps: {} };
+    this.put({ ...current, ...overrule(current, record) }, at);
+  }
+
+  hasChanged(target: { entity: Entity; id: string }): boolean {
+    return this.changed.has(keyOf(target));
   }
 
   changedEntries(): StoredRecord[] {

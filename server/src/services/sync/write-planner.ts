@@ -12,6 +12,7 @@ import { users } from '../../db/schema/planner';
 import { signedOut } from '../auth/sessions';
 import { updateSchedule } from '../reminders/update-schedule';
 import { applyChanges } from './apply-changes';
+import { finishErasing, settleRepeats } from './follow-ups';
 import { loadRecords, wantedFor } from './load-records';
 import { saveRecords } from './save-records';
 import { WorkingSet } from './working-set';
@@ -44,6 +45,24 @@ const advanceAccount = prepared(db => db
 
 function openWriter(tx: Transaction, set: WorkingSet, now: Date): Writer {
   const read = async (wanted: Partial<Wanted>): Promise<void> => set.include(await loadRecords(tx, set.userId, wanted));
+
+  async function applyRead(changes: readonly Change[]): Promise<Map<Change, ChangeRefused>> {
+    const earlierSteps = set.steps.length;
+    const refused = applyChanges(set, changes, now);
+    const followUps = [
+      ...await settleRepeats({ set, read, now }, changes),
+      ...await finishErasing({ set, read, now }, set.steps.slice(earlierSteps)),
+    ];
+    if (followUps.length > 0)
+      await applyEdits(followUps);
+    return refused;
+  }
+
+  async function applyEdits(edits: readonly Edit[]): Promise<Map<Change, ChangeRefused>> {
+    await read(wantedFor(edits));
+    return applyRead(stampEdits(edits, set.planner(), now.getTime()));
+  }
+
   return {
     tx,
     now,
@@ -54,11 +73,10 @@ function openWriter(tx: Transaction, set: WorkingSet, now: Date): Writer {
     },
     async apply(changes) {
       await read(wantedFor(changes));
-      return applyChanges(set, changes, now);
+      return applyRead(changes);
     },
     async commit(edits) {
-      await read(wantedFor(edits));
-      const [refusal] = applyChanges(set, stampEdits(edits, set.planner(), now.getTime()), now).values();
+      const [refusal] = (await applyEdits(edits)).values();
       if (refusal)
         throw refusal;
     },
