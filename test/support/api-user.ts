@@ -35,11 +35,16 @@ export class ApiUser {
     return call(this.server.url, route, { body, token: this.token });
   }
 
-  /** One `POST /sync`. */
-  async exchange(changes: object[] = []) {
-    const { status, body } = await this.call('POST /sync', { cursor: this.cursor, changes });
+  async send(request: { cursor: number; changes: object[] }) {
+    const { status, body } = await this.call('POST /sync', request);
     if (status !== 200)
       throw new Error(`POST /sync answered ${status}: ${JSON.stringify(body)}`);
+    return body;
+  }
+
+  /** One `POST /sync`, whose records go into `planner`. */
+  async exchange(changes: object[] = []) {
+    const body = await this.send({ cursor: this.cursor, changes });
     this.cursor = body.cursor;
     this.planner = withRecords(this.planner, body.records);
     return body;
