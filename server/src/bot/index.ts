@@ -57,6 +57,8 @@ export function runBot(app: FastifyInstance, deps: Deps): void {
       if (error instanceof GrammyError && error.error_code === 401)
         throw new SettingsError(TOKEN_REFUSED);
     });
+  });
+  app.addHook('onListen', async () => {
     connection = new Connection(deps, inbox, closing.signal).keepUp();
   });
   app.addHook('preClose', async () => {

@@ -46,3 +46,25 @@ export function useMessages(options: Parameters<typeof useWorld>[0] = {}) {
     },
   };
 }
+
+/** An interceptor that has Telegram refuse the bot's messages, to everyone or to one user. */
+export function refuseMessages(error: Error, user?) {
+  return ({ method, body }) => {
+    if (method === 'sendMessage' && (!user || body.chat_id === user.chat.account.id))
+      throw error;
+  };
+}
+
+/** Keeps the bot's messages, to everyone or to one user, on their way until `release`. */
+export function stallMessages(user?) {
+  const stall = { count: 0, release: (_?: 'drop') => {} };
+  const released = new Promise<'drop' | void>(resolve => stall.release = resolve);
+  return Object.assign(stall, {
+    intercept({ method, body }) {
+      if (method !== 'sendMessage' || (user && body.chat_id !== user.chat.account.id))
+        return;
+      stall.count++;
+      return released;
+    },
+  });
+}

@@ -39,7 +39,8 @@ export function startQueue({ db }: Deps, boss: PgBoss): Promise<void> {
 /** Of several messages for one user, only the first gets a job. */
 export async function enqueue(boss: PgBoss, tx: Transaction, messages: MessageJob[]): Promise<void> {
   // In one order everywhere, or two sweeps could each wait for an id that the other has just inserted.
-  const jobs = [...messages]
+  const jobs = messages
+    .filter(message => message === messages.find(each => each.userId === message.userId))
     .sort((a, b) => compareText(a.userId, b.userId))
     .map(data => ({ id: data.userId, name: QUEUE, data, expireInSeconds: JOB_LIFE_SECONDS, retryLimit: 5, retryDelay: 1, retryBackoff: true }));
   if (jobs.length > 0)

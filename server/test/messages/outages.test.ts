@@ -1,0 +1,117 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import process from 'node:process';
+import { text } from 'node:stream/consumers';
+import { DAY_MS } from '@pora/core/time/days';
+import { expect, it, onTestFinished } from 'vitest';
+import { BotApiError } from '../../../dev/telegram/bot-api-error';
+import { presentCode } from '../../../test/support/api-user';
+import { until } from '../../../test/support/until';
+import { addTask, kyiv, remindersIn, stallMessages, useMessages } from './use-messages';
+
+const { world, query, reach, rowsOf, settled } = useMessages();
+
+function startProcess(env = {}) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/index.ts'], { env: { ...world.env, PORT: '0', ...env } });
+  onTestFinished(() => void child.kill('SIGKILL'));
+  const ended = Promise.all([once(child, 'exit'), text(child.stdout), text(child.stderr)]);
+  return { child, ended: ended.then(([[code], ...output]) => ({ code, output: output.join('') })) };
+}
+
+it('loses no reminder when a process is killed in mid-send', async () => {
+  // The other process is on the real clock, by which this task is a day overdue.
+  world.clock.set(new Date(Date.now() - 3 * DAY_MS));
+  const user = await world.signIn();
+  await addTask(user, { dueDate: new Date(Date.now() - DAY_MS).toISOString().slice(0, 10), ignoreQuietHours: true });
+  await world.stopServer();
+  const stall = stallMessages();
+  world.telegram.intercept = stall.intercept;
+  const { child, ended } = startProcess();
+  await until(() => stall.count, 40_000);
+  child.kill('SIGKILL');
+  await ended;
+  stall.release('drop');
+
+  world.telegram.intercept = undefined;
+  world.clock.set(new Date());
+  await world.startServer();
+  expect(remindersIn(user)).toEqual([]);
+  // pg-boss expires jobs by the database's clock, which a test cannot move.
+  expect(await query('update pgboss.job set started_on = started_on - expire_in returning state')).toEqual([{ state: 'active' }]);
+  await settled();
+  expect(remindersIn(user)).toHaveLength(1);
+});
+
+it('loses no reminder when database connections keep dropping', async () => {
+  const users = await Promise.all(Array.from({ length: 12 }, () => world.signIn()));
+  await Promise.all(users.map(user => addTask(user)));
+  world.clock.set(kyiv('15:00'));
+  for (const reached of [1, 4, 8]) {
+    await until(async () => {
+      await world.query('update pgboss.job set expire_in = interval \'1 second\'');
+      return users.flatMap(remindersIn).length >= reached;
+    });
+    await world.query('select pg_terminate_backend(pid, 1000) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()');
+  }
+  await world.query('update pgboss.job set started_on = started_on - expire_in');
+  await until(() => users.every(user => remindersIn(user).length > 0), 40_000);
+  await settled();
+  expect(await query('select distinct state from reminders')).toEqual([{ state: 'sent' }]);
+});
+
+it('starts, syncs and loses no reminder while Telegram is down for ten minutes', async () => {
+  const user = await world.signIn();
+  const status = (await user.call('GET /bot/status')).body;
+  world.telegram.intercept = () => 'drop';
+  await world.stopServer();
+  await world.startServer();
+  await addTask(user);
+  expect((await user.call('GET /bot/status')).body).toEqual(status);
+  for (const time of ['15:00', '15:02', '15:08', '15:10'])
+    await reach(kyiv(time));
+  expect(await rowsOf(user)).toMatchObject([{ state: 'scheduled', failures: 3 }]);
+
+  world.telegram.intercept = undefined;
+  await reach(kyiv('15:24'));
+  expect(remindersIn(user)).toHaveLength(1);
+  expect((await presentCode(user.chat)).text).toContain('Reminders are on');
+});
+
+it('sends once what fell due while the server was off for a day', async () => {
+  const user = await world.signIn();
+  await addTask(user);
+  await addTask(user, { title: 'Take out the bins', dueDate: '2027-03-11', dueTime: null });
+  await world.stopServer();
+  world.clock.advance(DAY_MS);
+  await world.startServer();
+  await settled();
+  expect(remindersIn(user).map(message => message.text)).toEqual(['🔔 Pay rent\nWas due yesterday at 15:00', '🔔 Take out the bins\nDue today']);
+});
+
+it('finishes a send in flight before it shuts down', async () => {
+  const user = await world.signIn();
+  await addTask(user);
+  const stall = stallMessages();
+  world.telegram.intercept = stall.intercept;
+  world.clock.set(kyiv('15:00'));
+  await until(() => stall.count);
+  const stopping = world.stopServer();
+  await until(async () => (await world.call('GET /health')).status === 503);
+  stall.release();
+  await stopping;
+  await world.startServer();
+  expect(await rowsOf(user)).toMatchObject([{ state: 'sent' }]);
+  await settled();
+  expect(remindersIn(user)).toHaveLength(1);
+});
+
+it.each([
+  ['at the start', { TELEGRAM_BOT_TOKEN: '1:wrong' }],
+  ['later', {}],
+])('stops with a line naming the setting when Telegram refuses the token %s', async (_, env) => {
+  world.telegram.intercept = ({ method }) => {
+    if (method === 'deleteWebhook')
+      throw new BotApiError(401, 'Unauthorized');
+  };
+  expect(await startProcess(env).ended).toEqual({ code: 1, output: expect.stringContaining('TELEGRAM_BOT_TOKEN: Telegram does not accept') });
+});
