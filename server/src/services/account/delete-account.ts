@@ -4,6 +4,7 @@ import { CHANGE_CHANNEL } from '../../db/change-signals';
 import { inTransaction } from '../../db/database';
 import { loginCodes } from '../../db/schema/accounts';
 import { users } from '../../db/schema/planner';
+import { dropQueuedMessages } from '../messages/queue';
 
 /** Every table cascades from the user. The signal wakes their open devices, whose next call signs them out. */
 export function deleteAccount({ db }: Deps, userId: string): Promise<void> {
@@ -12,5 +13,6 @@ export function deleteAccount({ db }: Deps, userId: string): Promise<void> {
     // An unconfirmed code knows only the Telegram id. Signing in locks the code before the user, so this does too.
     await tx.delete(loginCodes).where(inArray(loginCodes.telegramId, tx.select({ id: users.telegramId }).from(users).where(isUser)));
     await tx.delete(users).where(isUser).returning({ signalled: sql`pg_notify(${CHANGE_CHANNEL}, ${userId})` });
+    await dropQueuedMessages(tx, userId);
   });
 }
