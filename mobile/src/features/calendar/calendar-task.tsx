@@ -1,0 +1,53 @@
+import type { Task } from '@pora/core/model/records';
+import type { Deadline } from '@pora/core/tasks/deadline';
+import type { ReactNode } from 'react';
+import type { Landing, Rect } from '@/components/ui/drag/drag-state';
+import type { Tone } from '@/components/ui/tones';
+import { categoryOf, isOpen } from '@pora/core/tasks/queries';
+import { useTranslation } from 'react-i18next';
+import { Draggable } from '@/components/ui/drag/draggable';
+import { Text } from '@/components/ui/text';
+import { TONES } from '@/components/ui/tones';
+import { Touchable } from '@/components/ui/touchable';
+import { listTone } from '@/features/lists/list-look';
+import { openTask, reschedule } from '@/features/tasks/task-actions';
+import { formatDay, formatTime } from '@/lib/date-text';
+import { i18n } from '@/lib/i18n';
+import { currentPlanner } from '@/store/planner-store';
+
+function slotText({ dueDate, dueTime }: Deadline): string {
+  const day = dueDate && `${formatDay(dueDate, 'weekdayShort')} ${formatDay(dueDate, 'short')}`;
+  return dueTime === null ? i18n.t('dates.dayAllDay', { day }) : `${day}, ${formatTime(dueTime)}`;
+}
+
+/** A drop that gives the dragged task a new deadline. */
+export function landingAt(task: Task, deadline: Deadline, marker: Rect): Landing {
+  return { marker, label: slotText(deadline), drop: () => reschedule(task, deadline) };
+}
+
+/** A task has its list's colour until it is done. */
+export function calendarTone(task: Task): Tone {
+  return isOpen(task) ? listTone(categoryOf(currentPlanner(), task)) : 'muted';
+}
+
+/** Fills the box that it is put in. */
+export function CalendarTask({ task, lines }: { task: Task; lines: number }): ReactNode {
+  const tone = calendarTone(task);
+  return (
+    <Draggable id={task.id} className="flex-1 p-px">
+      <Touchable aria-label={`${task.title}, ${slotText(task)}`} className={`flex-1 overflow-hidden rounded-md px-0.75 py-1 wide:px-1.5 ${TONES[tone].soft}`} onPress={() => openTask(task.id)}>
+        <Text variant="tiny" tone={tone} numberOfLines={lines} className={isOpen(task) ? '' : 'line-through'}>{task.title}</Text>
+      </Touchable>
+    </Draggable>
+  );
+}
+
+/** Stands for the tasks that did not fit. */
+export function MoreTasks({ count, onPress }: { count: number; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable aria-label={t('common.more', { count })} className="m-px flex-1 items-center justify-center rounded-md bg-raised" onPress={onPress}>
+      <Text variant="tiny" tone="muted" className="text-center">{`+${count}`}</Text>
+    </Touchable>
+  );
+}

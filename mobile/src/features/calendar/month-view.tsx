@@ -1,0 +1,103 @@
+import type { Day, Task } from '@pora/core/model/records';
+import type { ReactNode } from 'react';
+import { agendaOf } from '@pora/core/calendar/agenda';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { useDropZone, useScroller } from '@/components/ui/drag/use-drop-zone';
+import { EmptyState } from '@/components/ui/empty-state';
+import { dayMark, DayNumber, MonthGrid, monthGridDays } from '@/components/ui/month-grid';
+import { Card, SectionLabel } from '@/components/ui/rows';
+import { SectionedList } from '@/components/ui/sectioned-list';
+import { TONES } from '@/components/ui/tones';
+import { Touchable } from '@/components/ui/touchable';
+import { useIsWide } from '@/components/ui/use-is-wide';
+import { openQuickAdd } from '@/features/quick-add/quick-add-state';
+import { LIST_PADDING } from '@/features/shell/screen';
+import { taskItem, TaskRow } from '@/features/tasks/task-row';
+import { formatDay } from '@/lib/date-text';
+import { useToday } from '@/store/clock';
+import { useListedPlanner } from '@/store/listed-planner';
+import { calendarTone, landingAt } from './calendar-task';
+import { TaskStack } from './task-stack';
+
+const AgendaItem = taskItem(task => <TaskRow task={task} known="day" />);
+
+type Props = { selected: Day; onSelect: (day: Day) => void };
+
+function Dots({ tasks }: { tasks: Task[] }): ReactNode {
+  return (
+    <View className="mt-0.5 flex-row gap-0.75">
+      {tasks.slice(0, 3).map(task => <View key={task.id} className={`size-1.25 rounded-full ${TONES[calendarTone(task)].solid}`} />)}
+    </View>
+  );
+}
+
+function MonthCard({ selected, onSelect }: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isWide = useIsWide();
+  const planner = useListedPlanner();
+
+  const zone = useDropZone({
+    locate({ id, pointer, zone: grid }) {
+      const days = monthGridDays(selected);
+      const [width, height] = [grid.width / 7, grid.height / (days.length / 7)];
+      const [column, row] = [Math.floor(pointer.x / width), Math.floor(pointer.y / height)];
+      const [task, dueDate] = [planner.task.get(id), days[row * 7 + column]];
+      return task && dueDate ? landingAt(task, { dueDate, dueTime: task.dueTime }, { x: column * width, y: row * height, width, height }) : undefined;
+    },
+  });
+
+  function drawDay(day: Day, month: Day): ReactNode {
+    const tasks = agendaOf(planner, day);
+    const label = `${formatDay(day, 'full')}, ${t('task.count', { count: tasks.length })}`;
+    const cell = (
+      <Touchable aria-label={label} aria-current={day === selected} className={`items-center rounded-xl pt-0.5 ${isWide ? 'absolute inset-0' : 'h-12'}`} onPress={() => onSelect(day)}>
+        <DayNumber day={day} {...dayMark(day, { month, today, selected })} />
+        {!isWide && <Dots tasks={tasks} />}
+      </Touchable>
+    );
+    return isWide ? (
+      <View className="h-30 border-t border-hairline px-0.5 pt-9">
+        {cell}
+        <TaskStack tasks={tasks} onMore={() => onSelect(day)} />
+      </View>
+    ) : cell;
+  }
+
+  return <Card className="px-1.5 pt-2.5 pb-1"><MonthGrid ref={zone} month={selected} renderDay={drawDay} /></Card>;
+}
+
+function WideMonth(props: Props): ReactNode {
+  const scroller = useScroller('y');
+  const zone = useDropZone({ scroll: scroller.scroll });
+  return (
+    <View ref={zone} collapsable={false} className="flex-2">
+      <ScrollView {...scroller.props} contentContainerClassName="pb-5 pl-5"><MonthCard {...props} /></ScrollView>
+    </View>
+  );
+}
+
+export function MonthView(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const tasks = agendaOf(useListedPlanner(), props.selected);
+  const header = (
+    <>
+      {!isWide && <MonthCard {...props} />}
+      <SectionLabel title={formatDay(props.selected, 'full')} />
+    </>
+  );
+  const empty = (
+    <EmptyState icon="calendar-clear" title={t('calendar.freeDay')}>
+      <Button shape="pill" tone="action" label={t('today.empty.plan')} onPress={openQuickAdd} />
+    </EmptyState>
+  );
+  return (
+    <View className="flex-1 flex-row">
+      {isWide && <WideMonth {...props} />}
+      <SectionedList sections={[{ key: 'agenda', items: tasks, draggable: true }]} Item={AgendaItem} padding={LIST_PADDING} header={header} empty={empty} />
+    </View>
+  );
+}

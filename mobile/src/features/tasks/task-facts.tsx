@@ -1,0 +1,83 @@
+import type { Task } from '@pora/core/model/records';
+import type { ReactNode } from 'react';
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/components/ui/tones';
+import { isOverdue } from '@pora/core/tasks/deadline';
+import { categoryOf, isOpen, subtasksOf } from '@pora/core/tasks/queries';
+import { tagsOf } from '@pora/core/tasks/tags';
+import { plusDays } from '@pora/core/time/days';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { listIcon, listName } from '@/features/lists/list-look';
+import { deadlineText, formatTime } from '@/lib/date-text';
+import { useClock, useToday } from '@/store/clock';
+import { usePlanner } from '@/store/planner-store';
+import { offsetText, PRIORITY_TONES, repeatText } from './task-text';
+
+/** What the place where a task is shown already says about it: its list, that it is due today, or its day. */
+export type Known = 'list' | 'today' | 'day' | 'nothing';
+
+type Fact = { text: string; icon?: IconName; tone?: Tone };
+
+function useDeadlineFact(task: Task, known: Known): Fact | false {
+  const { t } = useTranslation();
+  const today = useToday();
+  const overdue = useClock(clock => isOverdue(task, clock));
+  const { dueDate, dueTime } = task;
+  if (dueDate === null)
+    return false;
+  const soon = isOpen(task) && dueDate <= plusDays(today, 1) ? 'action' : 'muted';
+  const tone = overdue ? 'danger' : soon;
+  if (known !== 'day' && (known !== 'today' || dueDate !== today))
+    return { icon: 'calendar-outline', text: deadlineText(task, today), tone };
+  if (dueTime !== null)
+    return { icon: 'time-outline', text: formatTime(dueTime), tone };
+  return known === 'day' && { icon: 'sunny-outline', text: t('dates.allDay') };
+}
+
+/** The line under a task's title. */
+export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactNode {
+  const { t } = useTranslation();
+  const tags = usePlanner(planner => tagsOf(planner, task.id).map(tag => `#${tag.name}`).join('  '));
+  const list = usePlanner(planner => categoryOf(planner, task));
+  const parentTitle = usePlanner(planner => task.parentId && planner.task.get(task.parentId)?.title);
+  const progress = usePlanner((planner) => {
+    const subtasks = subtasksOf(planner, task.id);
+    return subtasks.length > 0 && `${subtasks.filter(each => !isOpen(each)).length}/${subtasks.length}`;
+  });
+  const earliest = task.dueDate === null ? 0 : Math.max(0, ...task.reminderOffsets);
+
+  const candidates: (Fact | false | '' | null | undefined)[] = [
+    useDeadlineFact(task, known),
+    isOpen(task) && task.reminderFailedAt && { icon: 'alert-circle-outline', text: t('reminders.failedShort'), tone: 'danger' },
+    earliest > 0 && { icon: 'notifications-outline', text: offsetText(earliest) },
+    task.repeatRule && { icon: 'repeat-outline', text: repeatText(task.repeatRule) },
+    progress && { icon: 'checkmark-done-outline', text: progress },
+    known !== 'list' && (parentTitle ? { icon: 'return-down-forward-outline', text: parentTitle } : !list.isInbox && { icon: `${listIcon(list)}-outline`, text: listName(list) }),
+    tags && { text: tags, tone: 'done' },
+  ];
+  const facts = candidates.filter(fact => !!fact);
+  return facts.length > 0 && (
+    <View className="mt-0.5 flex-row flex-wrap gap-x-2.5">
+      {facts.map(({ icon, text, tone = 'muted' }) => (
+        <View key={`${icon} ${text}`} className="max-w-full flex-row items-center gap-1">
+          {icon && <Icon name={icon} tone={tone} size={13} />}
+          <Text variant="detail" tone={tone} numberOfLines={icon ? 1 : 2} className="shrink">{text}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function PriorityFlag({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation();
+  const tone = PRIORITY_TONES[task.priority];
+  return task.priority > 0 && isOpen(task) && (
+    <View accessible role="img" aria-label={t('priority.named', { name: t(`priority.${task.priority}`) })} className="flex-row items-center gap-0.5">
+      <Icon name="flag" tone={tone} size={13} />
+      <Text variant="detailStrong" tone={tone}>{task.priority}</Text>
+    </View>
+  );
+}
