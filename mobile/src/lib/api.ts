@@ -1,8 +1,10 @@
-import type { AxiosError } from 'axios';
+import type { AxiosError, AxiosRequestConfig } from 'axios';
+import type { LocalFile } from './files';
 import { isSecureAddress } from '@pora/core/text/address';
 import { DAY_MS } from '@pora/core/time/days';
 import axios from 'axios';
 import { Platform } from 'react-native';
+import { formWith } from './files';
 import { endSession } from './session';
 import { values } from './storage/values';
 
@@ -42,4 +44,8 @@ export async function refreshTokenDaily(): Promise<void> {
   const { data } = await api.post<{ token: string }>('/auth/refresh');
   if (values.get('session')?.token === session.token)
     values.set('session', { ...session, token: data.token, issuedAt: Date.now() });
+}
+
+export async function upload<Reply>(path: string, file: LocalFile, options: AxiosRequestConfig): Promise<Reply> {
+  return (await api.postForm<Reply>(path, await formWith(file), options)).data;
 }

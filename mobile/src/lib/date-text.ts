@@ -1,7 +1,7 @@
 // These follow the current language, so call them from a component that uses `useTranslation`.
 import type { Day, Time } from '@pora/core/model/records';
 import type { Deadline } from '@pora/core/tasks/deadline';
-import { daysBetween, minutesOf, plusDays, toDate } from '@pora/core/time/days';
+import { daysBetween, plusDays, toDate, twoDigits } from '@pora/core/time/days';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
@@ -29,18 +29,28 @@ const NEAR_DAYS = { [-1]: 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorro
 /** Weekday numbers in the order that this device shows a week. */
 export const WEEK: readonly number[] = Array.from({ length: 7 }, (_, index) => (device.firstWeekday + index) % 7);
 
-export function formatDay(day: Day, pattern: keyof typeof PATTERNS): string {
-  const text = format(toDate(day), PATTERNS[pattern], { locale: LOCALES[currentLanguage()] });
+export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function formatDay(day: Day, pattern: keyof typeof PATTERNS): string {
+  return capitalised(format(toDate(day), PATTERNS[pattern], { locale: LOCALES[currentLanguage()] }));
 }
 
 export function weekdayName(weekday: number, pattern: 'weekday' | 'weekdayShort' = 'weekdayShort'): string {
   return formatDay(plusDays(A_MONDAY, weekday), pattern);
 }
 
+function twelveHour(hour: number, minutes = ''): string {
+  return `${hour % 12 || 12}${minutes} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export function formatHour(hour: number): string {
+  return device.uses24Hours ? twoDigits(hour) : twelveHour(hour);
+}
+
 export function formatTime(time: Time): string {
-  const hour = Math.floor(minutesOf(time) / 60);
-  return device.uses24Hours ? time : `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+  return device.uses24Hours ? time : twelveHour(Number(time.slice(0, 2)), time.slice(2));
 }
 
 /** "18 Mar", with the year unless it is this one. */
@@ -66,4 +76,10 @@ export function deadlineText({ dueDate, dueTime }: Deadline, today: Day): string
 export function weekdaysText(weekdays: readonly number[]): string {
   const named = ({ '0123456': 'dates.everyDay', '01234': 'dates.weekdays', '56': 'dates.weekends' } as const)[[...weekdays].sort().join('')];
   return named ? i18n.t(named) : WEEK.filter(weekday => weekdays.includes(weekday)).map(weekday => weekdayName(weekday)).join(', ');
+}
+
+/** "8–14 Mar", or "29 Mar – 4 Apr" across months. */
+export function dayRange(first: Day, last: Day, today: Day): string {
+  const sameMonth = first.slice(0, 7) === last.slice(0, 7);
+  return `${sameMonth ? `${Number(first.slice(8))}–` : `${formatDay(first, 'short')} – `}${shortDay(last, today)}`;
 }

@@ -29,7 +29,7 @@ export function GrowingInput({ label, value, runs, variant, onSubmit, ...props }
         value={value}
         enterKeyHint={onSubmit && 'done'}
         placeholderTextColorClassName="accent-muted"
-        className={`absolute inset-0 overflow-hidden caret-action outline-none ${text} ${runs ? 'text-transparent' : 'text-ink'}`}
+        className={`absolute inset-0 resize-none overflow-hidden caret-action outline-none ${text} ${runs ? 'text-transparent' : 'text-ink'}`}
         onKeyPress={submitOnEnter}
         {...props}
       />

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Modal, Platform, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AboveKeyboard } from './keyboard';
+import { guardOverlay } from './overlay-guards';
 import { ToastHost } from './toast';
 
 export type OverlayProps = {
@@ -15,6 +17,8 @@ export type OverlayProps = {
 
 /** Dims the screen under its children. A tap outside them, Escape and Android's Back all close it. */
 export function Overlay({ label, onClose, isRoute = false, children }: OverlayProps): ReactNode {
+  const onNavigated = useEffectEvent(() => isRoute || onClose());
+  useEffect(() => guardOverlay(() => onNavigated()), []);
   const content = (
     <GestureHandlerRootView>
       <View tabIndex={-1} className="flex-1 bg-scrim web:outline-none" onAccessibilityEscape={onClose}>

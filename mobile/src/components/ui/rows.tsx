@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import type { IconName } from './icon';
 import type { Tone } from './tones';
@@ -14,17 +14,19 @@ export function Card({ className = '', ...props }: ViewProps): ReactNode {
   return <View className={`rounded-2xl border border-hairline bg-card ${className}`} {...props} />;
 }
 
-function Divider(): ReactNode {
-  return <View className="ml-13 h-px bg-hairline" />;
+/** Begins where the text of the row under it does. */
+function Divider({ above }: { above?: ReactElement<Partial<RowContent>> }): ReactNode {
+  const isBare = above?.type === ChoiceRow && !above.props.icon;
+  return <View className={`h-px bg-hairline ${isBare ? 'ml-3.5' : 'ml-13'}`} />;
 }
 
 /** A card of rows with a line between each two. */
 export function RowGroup({ children, ...props }: ViewProps): ReactNode {
   return (
     <Card {...props}>
-      {Children.toArray(children).filter(isValidElement).map((row, index) => (
+      {Children.toArray(children).filter(isValidElement<Partial<RowContent>>).map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider />}
+          {index > 0 && <Divider above={row} />}
           {row}
         </Fragment>
       ))}
@@ -91,7 +93,7 @@ export function ChoiceRow({ checked, role = 'radio', ...props }: RowContent & To
 
 export function SectionLabel({ title, tone = 'muted', children }: { title: string; tone?: Tone; children?: ReactNode }): ReactNode {
   return (
-    <View className="mt-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 pl-1">
+    <View className="mt-2 -mb-1 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 pl-1">
       <Text role="heading" aria-level={2} variant="label" tone={tone} className="shrink">{title}</Text>
       {children}
     </View>

@@ -2,6 +2,7 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import type { OverlayProps } from './overlay';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +34,12 @@ export function Sheet({ header, tall = false, children, ...overlay }: Props): Re
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const sheet = useRef<BottomSheet>(null);
+  const afterSwipeDown = (): void => {
+    overlay.onClose();
+    // If it is still mounted by then, its owner is asking a question first.
+    setTimeout(() => sheet.current?.expand(), OPENING.duration);
+  };
   const content = (
     <View className="px-5 wide:pt-4" style={{ paddingBottom: insets.bottom + 20 }}>
       <View className="mb-3 flex-row items-center gap-2">
@@ -53,6 +60,7 @@ export function Sheet({ header, tall = false, children, ...overlay }: Props): Re
         </View>
       ) : (
         <BottomSheet
+          ref={sheet}
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
@@ -64,7 +72,7 @@ export function Sheet({ header, tall = false, children, ...overlay }: Props): Re
           animationConfigs={OPENING}
           backgroundComponent={Surface}
           handleComponent={Handle}
-          onClose={overlay.onClose}
+          onClose={afterSwipeDown}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
         </BottomSheet>

@@ -9,14 +9,18 @@ const FORMAT_VERSION = 1;
 const outbox = openShelf<OutboxEntry>('pora-outbox');
 const refused = openShelf<RefusedChange>('pora-refused');
 
+export function dropUnsentChanges(): void {
+  outbox.clear();
+  refused.clear();
+}
+
 /** Changes left by another user are dropped; this user's own are kept, to be sent now. */
 export function openDeviceStorage(userId: string): DeviceStorage {
   if ((values.get('formatVersion') ?? 0) > FORMAT_VERSION)
     throw new Error('This device\'s copy was written by a newer version of Pora');
   values.set('formatVersion', FORMAT_VERSION);
   if (values.get('outboxOwner') !== userId) {
-    outbox.clear();
-    refused.clear();
+    dropUnsentChanges();
     if (!values.set('outboxOwner', userId))
       throw new Error('This device has no room left');
   }

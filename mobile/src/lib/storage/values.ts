@@ -1,5 +1,6 @@
 import type { Features } from '@pora/core/model/api';
 import type { Language, Theme } from '@pora/core/model/records';
+import type { TextRange } from '@pora/core/quick-add';
 import { createMMKV } from 'react-native-mmkv';
 
 export type Session = { userId: string; token: string; issuedAt: number };
@@ -13,7 +14,8 @@ type Values = {
   language: Language;
   theme: Theme;
   features: Features;
-  draft: string;
+  /** Quick Add's unsaved line, and the parts of it that are to be left as words. */
+  draft: { text: string; literal: TextRange[] };
   calendarMode: 'week' | 'month';
   /** The device zone that the user chose not to switch to. */
   declinedZone: string;

@@ -43,7 +43,7 @@ function LiftedCard({ corner }: { corner: SharedValue<Point> }): ReactNode {
   return source && (
     <Animated.View style={[{ position: 'absolute', width: source.width }, style]}>
       <Pop from={0.95}>
-        <View className="rounded-xl bg-raised opacity-90 shadow-xl outline outline-action" style={{ height: source.height }}>{source.card}</View>
+        <View testID="lifted" className="rounded-xl bg-raised opacity-90 shadow-xl outline outline-action" style={{ height: source.height }}>{source.card}</View>
       </Pop>
     </Animated.View>
   );

@@ -1,4 +1,3 @@
-import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import type { DragScope, Landing, Point, Rect, Zone } from './drag-state';
 

@@ -1,0 +1,4 @@
+/** On a phone, `Modal` handles Back by itself. */
+export function guardOverlay(_onNavigated: () => void): () => void {
+  return () => {};
+}
