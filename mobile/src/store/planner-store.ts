@@ -57,6 +57,9 @@ export function usePlanner<Value>(select: (planner: Planner) => Value): Value {
 
 export const currentPlanner = (): Planner => usePlannerStore.getState().planner;
 
+/** The time by the server's clock. The trash counts its days on it, so a wrong device clock cannot shorten them. */
+export const serverNow = (): Date => engine?.clock.now() ?? new Date();
+
 /** Returns true once the edits are in the outbox. False means that the device is full and nothing changed. */
 export function commit(edits: readonly Edit[]): boolean {
   const stored = engine?.commit(edits) ?? false;

@@ -30,13 +30,29 @@ export function calendarTone(task: Task): Tone {
   return isOpen(task) ? listTone(categoryOf(currentPlanner(), task)) : 'muted';
 }
 
+type Props = {
+  task: Task;
+  lines: number;
+  /** The box is too narrow for a word, so the title runs down its side, which is this long. */
+  sideways?: number;
+};
+
 /** Fills the box that it is put in. */
-export function CalendarTask({ task, lines }: { task: Task; lines: number }): ReactNode {
+export function CalendarTask({ task, lines, sideways }: Props): ReactNode {
   const tone = calendarTone(task);
+  const inset = sideways ? 'items-center justify-center' : 'px-0.75 py-1 wide:px-1.5';
   return (
     <Draggable id={task.id} className="flex-1 p-px">
-      <Touchable aria-label={`${task.title}, ${slotText(task)}`} className={`flex-1 overflow-hidden rounded-md px-0.75 py-1 wide:px-1.5 ${TONES[tone].soft}`} onPress={() => openTask(task.id)}>
-        <Text variant="tiny" tone={tone} numberOfLines={lines} className={isOpen(task) ? '' : 'line-through'}>{task.title}</Text>
+      <Touchable aria-label={`${task.title}, ${slotText(task)}`} className={`flex-1 overflow-hidden rounded-md ${inset} ${TONES[tone].soft}`} onPress={() => openTask(task.id)}>
+        <Text
+          variant="tiny"
+          tone={tone}
+          numberOfLines={sideways ? 1 : lines}
+          className={isOpen(task) ? '' : 'line-through'}
+          style={sideways ? { width: sideways, maxWidth: sideways, paddingHorizontal: 4, transform: [{ rotate: '90deg' }] } : undefined}
+        >
+          {task.title}
+        </Text>
       </Touchable>
     </Draggable>
   );

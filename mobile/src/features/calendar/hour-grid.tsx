@@ -42,7 +42,9 @@ function NowLine({ week }: { week: WeekDay[] }): ReactNode {
 
 function DayColumn({ day, tasks, onMore }: WeekDay & { onMore: () => void }): ReactNode {
   const slots = useRef<View>(null);
-  const blocks = layOutDay(tasks, useIsWide() ? 4 : 3);
+  const isWide = useIsWide();
+  const blocks = layOutDay(tasks, isWide ? 4 : 3);
+  const height = heightOf(BLOCK_MINUTES);
   const addAt = ({ nativeEvent }: GestureResponderEvent): void => {
     const minutes = minutesAt(nativeEvent.pageY - (slots.current?.getBoundingClientRect().y ?? 0));
     openQuickAdd({ dueDate: day, dueTime: slotAt(minutes - minutes % TAP_SLOT_MINUTES, null) });
@@ -51,8 +53,8 @@ function DayColumn({ day, tasks, onMore }: WeekDay & { onMore: () => void }): Re
     <View className="flex-1 border-l border-hairline">
       <Pressable ref={slots} aria-hidden tabIndex={-1} testID={`slots-${day}`} className="absolute inset-0 web:outline-none" onPress={addAt} />
       {blocks.map(({ task, minutes, lane, lanes, hidden }) => (
-        <View key={task.id} className="absolute" style={{ top: heightOf(minutes), height: heightOf(BLOCK_MINUTES), left: `${100 * lane / lanes}%`, width: `${100 / lanes}%` }}>
-          {hidden > 0 ? <MoreTasks count={hidden} onPress={onMore} /> : <CalendarTask task={task} lines={3} />}
+        <View key={task.id} className="absolute" style={{ top: heightOf(minutes), height, left: `${100 * lane / lanes}%`, width: `${100 / lanes}%` }}>
+          {hidden > 0 ? <MoreTasks count={hidden} onPress={onMore} /> : <CalendarTask task={task} lines={3} sideways={lanes > (isWide ? 3 : 1) ? height : undefined} />}
         </View>
       ))}
     </View>

@@ -58,12 +58,14 @@ function MonthCard({ selected, onSelect }: Props): ReactNode {
         {!isWide && <Dots tasks={tasks} />}
       </Touchable>
     );
-    return isWide ? (
-      <View className="h-30 border-t border-hairline px-0.5 pt-9">
-        {cell}
-        <TaskStack tasks={tasks} onMore={() => onSelect(day)} />
-      </View>
-    ) : cell;
+    return isWide
+      ? (
+          <View className="h-30 border-t border-hairline px-0.5 pt-9">
+            {cell}
+            <TaskStack tasks={tasks} onMore={() => onSelect(day)} />
+          </View>
+        )
+      : cell;
   }
 
   return <Card className="px-1.5 pt-2.5 pb-1"><MonthGrid ref={zone} month={selected} renderDay={drawDay} /></Card>;

@@ -43,16 +43,18 @@ export function HabitCard({ id }: { id: string }): ReactNode {
             const checked = checkedDays.includes(day);
             const isTarget = isTargetDay(habit, day);
             const name = <Text variant="detail" tone={day === today ? 'ink' : 'muted'} maxFontSizeMultiplier={1.3} className="mt-1">{formatDay(day, 'weekdayShort')}</Text>;
-            return day <= today && (isTarget || checked) ? (
-              <CheckCircle key={day} shape="large" tone={day === today ? 'action' : 'muted'} label={`${habit.name}, ${day === today ? t('dates.today') : formatDay(day, 'full')}`} checked={checked} className="flex-1" onPress={() => toggleCheck(id, day)}>
-                {name}
-              </CheckCircle>
-            ) : (
-              <View key={day} aria-hidden className="flex-1 items-center">
-                <View className={isTarget ? 'size-9 rounded-full border border-dashed border-outline' : 'my-4.25 h-0.5 w-2.5 bg-outline'} />
-                {name}
-              </View>
-            );
+            return day <= today && (isTarget || checked)
+              ? (
+                  <CheckCircle key={day} shape="large" tone={day === today ? 'action' : 'muted'} label={`${habit.name}, ${day === today ? t('dates.today') : formatDay(day, 'full')}`} checked={checked} className="flex-1" onPress={() => toggleCheck(id, day)}>
+                    {name}
+                  </CheckCircle>
+                )
+              : (
+                  <View key={day} aria-hidden className="flex-1 items-center">
+                    <View className={isTarget ? 'size-9 rounded-full border border-dashed border-outline' : 'my-4.25 h-0.5 w-2.5 bg-outline'} />
+                    {name}
+                  </View>
+                );
           })}
         </View>
       )}

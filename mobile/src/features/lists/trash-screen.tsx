@@ -15,14 +15,14 @@ import { save, saveWithUndo } from '@/features/shell/save';
 import { LIST_PADDING, Screen } from '@/features/shell/screen';
 import { taskItem } from '@/features/tasks/task-row';
 import { useListedPlanner } from '@/store/listed-planner';
-import { currentPlanner } from '@/store/planner-store';
+import { currentPlanner, serverNow } from '@/store/planner-store';
 import { listName } from './list-look';
 
 function TrashedRow({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const restore = (): void => void saveWithUndo(restoreTask(task.id), t('trash.restored', { name: listName(categoryOf(currentPlanner(), task)) }));
   return (
-    <InfoRow label={task.title} detail={t('trash.daysLeft', { count: daysLeftInTrash(task, new Date()) })}>
+    <InfoRow icon="trash-outline" tone="muted" label={task.title} detail={t('trash.daysLeft', { count: daysLeftInTrash(task, serverNow()) })}>
       <Button shape="smallLink" label={t('trash.restore')} aria-label={`${t('trash.restore')}: ${task.title}`} onPress={restore} />
     </InfoRow>
   );

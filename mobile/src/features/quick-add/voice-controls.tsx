@@ -52,16 +52,18 @@ function Meter({ recorder }: Pick<Voice, 'recorder'>): ReactNode {
 
 export function VoiceBar({ voice }: { voice: Voice }): ReactNode {
   const { t } = useTranslation();
-  return voice.state === 'recording' ? (
-    <View className="flex-row items-center gap-3">
-      <IconButton icon="trash-outline" label={t('voice.discard')} onPress={voice.cancel} />
-      <Meter recorder={voice.recorder} />
-      <Button shape="pill" icon="stop" label={t('voice.stop')} onPress={voice.finish} />
-    </View>
-  ) : (
-    <View role="status" className="min-h-11 flex-row items-center justify-center gap-3">
-      <ActivityIndicator aria-hidden colorClassName="accent-action" />
-      <Text tone="muted">{t('voice.transcribing')}</Text>
-    </View>
-  );
+  return voice.state === 'recording'
+    ? (
+        <View className="flex-row items-center gap-3">
+          <IconButton icon="trash-outline" label={t('voice.discard')} onPress={voice.cancel} />
+          <Meter recorder={voice.recorder} />
+          <Button shape="pill" icon="stop" label={t('voice.stop')} onPress={voice.finish} />
+        </View>
+      )
+    : (
+        <View role="status" className="min-h-11 flex-row items-center justify-center gap-3">
+          <ActivityIndicator aria-hidden colorClassName="accent-action" />
+          <Text tone="muted">{t('voice.transcribing')}</Text>
+        </View>
+      );
 }

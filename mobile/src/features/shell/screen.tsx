@@ -10,6 +10,8 @@ import { SyncStatus } from './sync-status';
 
 /** The gutters of a scrolling list, and room for its last row to clear the floating button. */
 export const LIST_PADDING = { paddingHorizontal: 20, paddingBottom: 128 };
+/** Cards bring part of the gutter with them. */
+export const CARD_PADDING = { ...LIST_PADDING, paddingHorizontal: 16 };
 
 /** Goes to Today if the screen was opened by its address and has nothing behind it. */
 export function goBack(): void {
@@ -26,27 +28,32 @@ type Props = {
   nested?: boolean;
   /** Uses all of a wide window rather than a column. */
   fullWidth?: boolean;
+  /** A control that drops below the title, with the actions, where they do not fit beside it. */
+  switcher?: ReactNode;
   actions?: ReactNode;
   children: ReactNode;
 };
 
-export function Screen({ title, subtitle, nested = false, fullWidth = false, actions, children }: Props): ReactNode {
+export function Screen({ title, subtitle, nested = false, fullWidth = false, switcher, actions, children }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <AboveKeyboard>
       <View role="main" className={`w-full flex-1 self-center bg-page ${fullWidth ? '' : 'max-w-3xl'}`} style={{ paddingTop: insets.top }}>
-        <View className="flex-row items-center gap-2 px-5 pt-4 pb-3 wide:pt-7">
-          {nested && <IconButton icon="chevron-back" label={t('common.back')} className="mr-1" onPress={goBack} />}
-          <View className="flex-1">
-            <Text role="heading" aria-level={1} variant={nested ? 'heading' : 'title'} numberOfLines={2}>{title}</Text>
-            <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className={`flex-row items-center gap-2 px-5 pt-4 pb-3 wide:pt-7 ${switcher ? 'flex-wrap' : ''}`}>
+          <View className="shrink grow flex-row items-center gap-3">
+            {nested && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
+            <View className="shrink">
+              <Text role="heading" aria-level={1} variant={nested ? 'heading' : 'title'} numberOfLines={2}>{title}</Text>
               {subtitle !== undefined && <Text variant="detail" tone="muted">{subtitle}</Text>}
-              <SyncStatus />
             </View>
           </View>
-          {actions}
+          <View className="flex-row gap-2">
+            {switcher}
+            {actions}
+          </View>
         </View>
+        <SyncStatus />
         {children}
       </View>
     </AboveKeyboard>

@@ -31,7 +31,7 @@ export function SyncStatus(): ReactNode {
     return null;
   const state = cutOff ? t(online ? 'sync.unreachable' : 'sync.offline') : t('sync.syncing');
   return (
-    <View className="shrink flex-row items-center gap-1">
+    <View className="-mt-1 flex-row items-center gap-1.5 px-5 pb-3">
       <Icon name={cutOff ? 'cloud-offline-outline' : 'sync-outline'} tone="muted" size={14} />
       <Text variant="detail" tone="muted" className="shrink">{unsent > 0 ? `${state} · ${t('sync.unsent', { count: unsent })}` : state}</Text>
     </View>

@@ -1,5 +1,5 @@
 import type { Day, Task } from '@pora/core/model/records';
-import type { Pattern, Repeat } from '@pora/core/tasks/repeat-rule';
+import type { Repeat } from '@pora/core/tasks/repeat-rule';
 import type { ReactNode } from 'react';
 import { editTask } from '@pora/core/tasks/edit';
 import { monthlyChoices, patternFrom, setRepeat } from '@pora/core/tasks/repeat-choices';
@@ -9,7 +9,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { ChipWrap, ToggleChip } from '@/components/ui/chip';
 import { WeekdayPicker } from '@/components/ui/option-grid';
 import { ChoiceRow, RowGroup, SwitchRow } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
@@ -22,7 +21,7 @@ import { frequencyText, monthDayText, repeatText } from '@/features/tasks/task-t
 import { capitalised, formatDay, shortDay } from '@/lib/date-text';
 import { useToday } from '@/store/clock';
 
-const UNITS: Pattern['unit'][] = ['daily', 'weekly', 'monthly', 'yearly'];
+const UNITS = ['never', 'daily', 'weekly', 'monthly', 'yearly'] as const;
 
 type OptionsProps = { repeat: Repeat; due: Day; onChange: (repeat: Repeat) => void };
 
@@ -75,20 +74,18 @@ export function RepeatSheet({ task, onClose }: { task: Task; onClose: () => void
   const repeat = task.repeatRule === null ? null : parseRepeat(task.repeatRule);
   // A task that came without a deadline keeps taking it from the rule while the rule is being made.
   const change = (next: Repeat): void => void save(setRepeat({ ...task, dueDate: ownDeadline }, next, today));
-  const clear = (): void => void save(editTask(task.id, { repeatRule: null, ...ownDeadline === null && { dueDate: null } }));
+  const pickUnit = (unit: typeof UNITS[number]): void => {
+    if (unit === 'never')
+      save(editTask(task.id, { repeatRule: null, ...ownDeadline === null && { dueDate: null } }));
+    else if (unit !== repeat?.unit)
+      change({ ...patternFrom(unit, due), every: 1, fromDone: repeat?.fromDone ?? false, until: repeat?.until ?? null });
+  };
   const next = repeat && upcomingOccurrences(repeat, { due: task.dueDate ?? today, today }, 3).map(day => `${formatDay(day, 'weekdayShort')} ${shortDay(day, today)}`).join(' · ');
 
   return (
     <Sheet label={t('repeat.title')} onClose={onClose}>
       <View className="gap-3">
-        <View role="radiogroup" aria-label={t('repeat.title')}>
-          <ChipWrap>
-            <ToggleChip role="radio" label={t('repeat.never')} checked={!repeat} onPress={clear} />
-            {UNITS.map(unit => (
-              <ToggleChip key={unit} role="radio" label={t(`repeat.unit.${unit}`)} checked={repeat?.unit === unit} onPress={() => change({ ...patternFrom(unit, due), every: 1, fromDone: repeat?.fromDone ?? false, until: repeat?.until ?? null })} />
-            ))}
-          </ChipWrap>
-        </View>
+        <Segmented label={t('repeat.title')} options={UNITS.map(value => ({ value, label: t(`repeat.unit.${value}`) }))} value={repeat?.unit ?? 'never'} onChange={pickUnit} />
         {repeat && (
           <>
             <RepeatOptions repeat={repeat} due={due} onChange={change} />

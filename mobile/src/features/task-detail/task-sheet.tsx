@@ -19,7 +19,7 @@ import { saveWithUndo } from '@/features/shell/save';
 import { goBack } from '@/features/shell/screen';
 import { changeStatus } from '@/features/tasks/task-actions';
 import { TaskCheck } from '@/features/tasks/task-row';
-import { usePlanner } from '@/store/planner-store';
+import { serverNow, usePlanner } from '@/store/planner-store';
 import { AutosavedText } from './autosaved-text';
 import { Subtasks } from './subtasks';
 import { TaskActions, TaskFields } from './task-fields';
@@ -69,7 +69,7 @@ export function TaskSheet(): ReactNode {
     return found && (deletedHere || isPresent(planner, found)) ? found : undefined;
   });
   const remove = (): void => {
-    if (saveWithUndo(trashTask(id, new Date()), t('task.trashed'))) {
+    if (saveWithUndo(trashTask(id, serverNow()), t('task.trashed'))) {
       setDeletedHere(true);
       goBack();
     }

@@ -14,7 +14,7 @@ import { listIcon, listName } from '@/features/lists/list-look';
 import { deadlineText, formatTime } from '@/lib/date-text';
 import { useClock, useToday } from '@/store/clock';
 import { usePlanner } from '@/store/planner-store';
-import { offsetText, PRIORITY_TONES, repeatText } from './task-text';
+import { PRIORITY_TONES, shortRepeatText, spanText } from './task-text';
 
 /** What the place where a task is shown already says about it: its list, that it is due today, or its day. */
 export type Known = 'list' | 'today' | 'day' | 'nothing';
@@ -52,8 +52,8 @@ export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactN
   const candidates: (Fact | false | '' | null | undefined)[] = [
     useDeadlineFact(task, known),
     isOpen(task) && task.reminderFailedAt && { icon: 'alert-circle-outline', text: t('reminders.failedShort'), tone: 'danger' },
-    earliest > 0 && { icon: 'notifications-outline', text: offsetText(earliest) },
-    task.repeatRule && { icon: 'repeat-outline', text: repeatText(task.repeatRule) },
+    earliest > 0 && { icon: 'notifications-outline', text: spanText(earliest) },
+    task.repeatRule && { icon: 'repeat-outline', text: shortRepeatText(task.repeatRule) },
     progress && { icon: 'checkmark-done-outline', text: progress },
     known !== 'list' && (parentTitle ? { icon: 'return-down-forward-outline', text: parentTitle } : !list.isInbox && { icon: `${listIcon(list)}-outline`, text: listName(list) }),
     tags && { text: tags, tone: 'done' },

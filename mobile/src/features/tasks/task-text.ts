@@ -53,6 +53,14 @@ function patternText(repeat: Repeat): string {
   return often;
 }
 
+/** For a task's row: "Weekdays", "Every month". */
+export function shortRepeatText(rule: string): string {
+  const repeat = parseRepeat(rule);
+  if (repeat?.unit === 'weekly' && repeat.weekdays.length > 1)
+    return patternText(repeat);
+  return repeat ? frequencyText(repeat) : '';
+}
+
 export function repeatText(rule: string | null): string {
   const repeat = rule === null ? null : parseRepeat(rule);
   if (!repeat)
