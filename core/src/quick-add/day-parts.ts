@@ -12,6 +12,7 @@ const PARTS: Record<DayPart, { usual: number; moved: [number, number] | null }> 
   evening: { usual: 19, moved: [1, 12] },
   tonight: { usual: 19, moved: [5, 12] },
   night: { usual: 23, moved: [7, 12] },
+  smallHours: { usual: 0, moved: null },
 };
 
 /** Minutes from the day's start. Midnight ends the day, so they can pass `WHOLE_DAY`. */

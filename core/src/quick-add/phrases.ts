@@ -13,6 +13,8 @@ import { means } from './tokens';
 /** Pieces that stand side by side, such as "every Friday", "at 5" and "until June". */
 type Phrase = Piece[];
 
+const MOST_PIECES = 8;
+
 const RULES = [repeat, time, day, momentAhead, partOfDay, endOfDay].map(rule => (reader: Reader) => {
   const found = rule(reader);
   return found && reader.peek(-1)?.closes && !clash(reader.known, found.facts) && found;
@@ -29,7 +31,7 @@ function readPhrase(reader: Reader): Phrase {
   const phrase: Phrase = [];
   reader.known = {};
   let piece = readPiece(reader);
-  while (piece) {
+  while (piece && phrase.length < MOST_PIECES) {
     phrase.push(piece);
     reader.known = factsOf(phrase);
     piece = readPiece(reader)

@@ -4,7 +4,7 @@ import type { WallClock } from '../time/zone';
 import type { Facts, NamedDay } from './grammar/facts';
 import { anchored, firstOccurrence } from '../tasks/repeat-dates';
 import { formatRepeat } from '../tasks/repeat-rule';
-import { minutesOf, partsOf, plusDays, timeFrom, weekdayOf } from '../time/days';
+import { minutesOf, partsOf, plusDays, timeFrom, weekdayOf, weekStart } from '../time/days';
 import { minutesIn, WHOLE_DAY } from './day-parts';
 import { repeats } from './grammar/facts';
 import { plusSpan } from './grammar/spans';
@@ -61,13 +61,23 @@ function series(facts: Facts, today: Day, soonest: Day): { first: Day; repeat: R
   return { first, repeat: anchored(repeat, first) };
 }
 
+/** Moves a weekday into the week that the line names. */
+function withinWeek({ week, ...facts }: Facts): Facts {
+  if (!week)
+    return facts;
+  const role = facts.day ? 'day' : 'end';
+  const pattern = facts[role]?.pattern;
+  return pattern?.unit === 'weekly' ? { ...facts, [role]: { day: firstOccurrence(pattern, weekStart(week.day)) } } : { ...facts, day: week };
+}
+
 /** Midnight and the small hours of "tonight" fall on the day after the one named. */
 function spillsOver({ part }: Facts, minutes: number, hasPassed: boolean): boolean {
   return minutes >= WHOLE_DAY || (minutes < DAWN && (part === 'tonight' || (part === 'night' && hasPassed)));
 }
 
 /** The deadline and repeat that the facts add up to, or null if they leave the years that a task can have. */
-export function scheduleOf(facts: Facts, now: WallClock, isEveningEvent: boolean): Schedule | null {
+export function scheduleOf(given: Facts, now: WallClock, isEveningEvent: boolean): Schedule | null {
+  const facts = withinWeek(given);
   const { clock, part } = facts;
   const usualPart = isEveningEvent && clock && clock.minutes < 11 * 60 ? 'evening' : 'afternoon';
   const minutes = clock ?? part ? minutesIn(part ?? usualPart, clock) : null;

@@ -16,7 +16,7 @@ function takeLeadIn(reader: Reader, taken: Taken): void {
   skipAsides();
   const remind = reader.take('remind');
   // "Нагадай Олі про борг" is a task to remind someone else.
-  if (!remind || (remind.doubtful && !taken[reader.at] && isCapitalised(reader.peek())) || !reader.peek(-1)?.closes)
+  if (!remind || (remind.doubtful && !taken[reader.at] && (isCapitalised(reader.peek()) || reader.sees('person'))) || !reader.peek(-1)?.closes)
     return;
   skipAsides();
   reader.attempt(() => reader.take('remindOf') && reader.peek(-1)?.closes);

@@ -78,7 +78,7 @@ function split(line: string): Token[] {
     const previous = tokens.at(-1);
     const glued = previous?.end === start;
     const kind = kindOf(found);
-    const opens = !glued || previous.kind === 'tag' || isSign(previous, PARTING) || (isSign(previous, '([~') && previous.opens);
+    const opens = !glued || previous.kind === 'tag' || isSign(previous, PARTING) || (isSign(previous, '([') && previous.opens);
     const key = kind === 'digits' ? text : keyOf(text);
     const token = { kind, text, key, start, end: start + text.length, glued, opens, closes: true, entries: NO_ENTRIES };
     tokens.push(...splitPrefix(kind === 'tag' && !opens ? { ...token, kind: 'word' } : token));

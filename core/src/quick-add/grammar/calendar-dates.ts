@@ -3,6 +3,7 @@ import type { Certainty, FoundDay } from './facts';
 import type { Month, PlaceInMonth } from './months';
 import type { Reader } from './reader';
 import { plusDays, weekdayOf } from '../../time/days';
+import { GENITIVE, NOT_GENITIVE } from '../lexicon';
 import { isFirm, LIKELY, NEVER, repeats, SURE, WEAK } from './facts';
 import { anyMonth, dayIn, monthOfYear, namedMonth, relativeMonth, yearAfterDate } from './months';
 import { cardinal, ordinal, within } from './numbers';
@@ -53,7 +54,7 @@ function monthThenDate(reader: Reader, lead?: Lead): FoundDay | undefined {
   reader.take('article');
   const isSpelled = reader.peek()?.kind === 'word';
   const on = dateNumber(reader);
-  if (!on || reader.sees('measure', 'unit', 'month') || reader.take('meridiem', entry => !entry.doubtful))
+  if (!on || reader.atMeasure() || reader.sees('month') || reader.take('meridiem', entry => !entry.doubtful))
     return undefined;
   skipRangeEnd(reader, on, true);
   return found(reader, { month: monthOfYear(reader, month, yearAfterDate(reader)), on }, isSpelled && !isFirm(lead) ? LIKELY : certainty);
@@ -67,7 +68,7 @@ function dateThenMonth(reader: Reader, lead?: Lead): FoundDay | undefined {
   const on = dateNumber(reader);
   if (!on)
     return undefined;
-  const isGenitive = reader.peek(-1)?.text.endsWith('го') === true;
+  const isGenitive = GENITIVE.test(reader.peek(-1)?.key ?? '') && isOrdinal;
   skipRangeEnd(reader, on, lead === 'from');
   const hasDateWord = reader.take('dateWord') !== undefined;
   const withMonth = reader.attempt(() => {
@@ -83,7 +84,9 @@ function dateThenMonth(reader: Reader, lead?: Lead): FoundDay | undefined {
   });
 
   function certaintyAlone(date: number): Certainty | undefined {
-    if (hasDateWord)
+    // "До 20-го звіт": a genitive describes only another genitive, as in "до 20-го поверху".
+    const next = reader.peek();
+    if (hasDateWord || (isGenitive && inDigits && next?.kind === 'word' && NOT_GENITIVE.test(next.key)))
       return SURE;
     if (!isOrdinal)
       return (lead === 'on' || hasArticle) && inDigits && besideRepeat(reader) ? WEAK : undefined;

@@ -3,7 +3,7 @@ import type { Finding, FoundDay } from './facts';
 import type { Reader } from './reader';
 import { plusMonths, weekdayOf } from '../../time/days';
 import { besideRepeat, calendarDate } from './calendar-dates';
-import { LIKELY, NEVER, repeats, SURE } from './facts';
+import { isWeekday, LIKELY, NEVER, repeats, SURE } from './facts';
 import { dayIn, namedMonth } from './months';
 import { DASHES } from './reader';
 import { relativeDay } from './relative-days';
@@ -14,8 +14,6 @@ function oneDay(reader: Reader, lead?: Lead): FoundDay | undefined {
   return reader.best([() => calendarDate(reader, lead), () => relativeDay(reader, lead)]);
 }
 
-const isWeekday = (found: FoundDay): boolean => found.pattern?.unit === 'weekly';
-
 /** One day said in two ways: "Fri, 12 Mar", "Monday the 15th", "завтра, 11 березня", "15 марта (пн)". */
 function restated(reader: Reader, first: FoundDay): FoundDay | undefined {
   const inBrackets = reader.sign('(');
@@ -23,7 +21,7 @@ function restated(reader: Reader, first: FoundDay): FoundDay | undefined {
   const lead = reader.take('on')?.sense;
   const couldBeTime = /^\d\d?\.\d\d$/.test(reader.peek()?.key ?? '');
   const second = oneDay(reader, lead);
-  if (!second || (inBrackets && !reader.sign(')')))
+  if (!second || first.standsForWeek || second.standsForWeek || (inBrackets && !reader.sign(')')))
     return undefined;
   if (isWeekday(first) === isWeekday(second))
     return first.day === second.day ? { day: first.day, certainty: SURE } : undefined;
@@ -61,15 +59,15 @@ function dayAfter(reader: Reader, lead?: Lead): Finding | undefined {
   const first = oneDay(reader, lead) ?? (lead === 'until' || lead === 'from' ? wholeMonth(reader) : undefined);
   if (!first)
     return undefined;
-  const { certainty, ...named } = reader.attempt(() => restated(reader, first)) ?? first;
+  const { certainty, standsForWeek, ...named } = reader.attempt(() => restated(reader, first)) ?? first;
   const isRange = !repeats(reader.known) && (lead === 'from' || !reader.sees('through')) && reader.attempt(() => rangeEnd(reader, first));
   // "Notes from Monday" and "move it from Monday to Friday" name no deadline.
   if (preposition?.doubtful && !(isRange && !isWeekday(first)) && !besideRepeat(reader))
     return undefined;
   reader.take('exactly', () => !reader.sees('at') || lead === 'by');
-  return { facts: lead === 'until' ? { end: named } : { day: named }, certainty, lead };
+  return { facts: { [lead === 'until' ? 'end' : standsForWeek ? 'week' : 'day']: named }, certainty, lead };
 }
 
 export function day(reader: Reader): Finding | undefined {
-  return reader.best([dayAfter, ...LEADS.map(lead => () => dayAfter(reader, lead))]);
+  return reader.best([...LEADS.map(lead => () => dayAfter(reader, lead)), dayAfter]);
 }

@@ -13,17 +13,19 @@ export type Certainty = typeof NEVER | typeof WEAK | typeof LIKELY | typeof SURE
 
 /** `pattern` is how the day would recur: "the 20th" is also the 20th of every month. */
 export type NamedDay = { day: Day; pattern?: Pattern };
-export type FoundDay = NamedDay & { certainty: Certainty };
+export type FoundDay = NamedDay & { certainty: Certainty; standsForWeek?: boolean };
 /** Minutes from midnight. Unless `exact`, they may mean either half of the day. */
 export type Clock = { minutes: number; exact: boolean };
 export type FoundClock = Clock & { certainty: Certainty };
 export type Span = { months: number; days: number; minutes: number };
 
-/** What words can say of a deadline. A line gives each fact at most once. */
+/** What words can say of a deadline. A line gives each fact one value. */
 export type Facts = {
   day?: NamedDay;
   /** A day after "until": the end of the repeat, or the deadline if there is no repeat. */
   end?: NamedDay;
+  /** "Next week" or "in two weeks": the deadline, unless a weekday picks another day of that week. */
+  week?: NamedDay;
   clock?: Clock;
   part?: DayPart;
   endOfDay?: true;
@@ -38,11 +40,15 @@ export type Finding = { facts: Facts; certainty: Certainty; lead?: Lead };
 export type Piece = Finding & { from: number; to: number };
 
 export const repeats = (facts: Facts): boolean => facts.cycle !== undefined || facts.pattern !== undefined;
+export const namesDay = (facts: Facts): boolean => (facts.day ?? facts.end ?? facts.week) !== undefined || repeats(facts);
+export const isWeekday = (named: NamedDay | undefined): boolean => named?.pattern?.unit === 'weekly';
 export const factsOf = (pieces: Piece[]): Facts => Object.assign({}, ...pieces.map(piece => piece.facts));
 /** "For Friday" and "from Friday" are often part of the title; the other prepositions announce a deadline. */
 export const isFirm = (lead: Lead | undefined): boolean => lead !== undefined && lead !== 'for' && lead !== 'from';
 
 export function clash(known: Facts, more: Facts): boolean {
   const both = { ...known, ...more };
-  return Object.keys(more).some(fact => fact in known) || (both.day !== undefined && both.end !== undefined && !repeats(both));
+  const differs = (Object.keys(known) as (keyof Facts)[]).some(fact => both[fact] !== known[fact]);
+  const deadlines = [both.day, repeats(both) ? undefined : both.end].filter(Boolean);
+  return differs || deadlines.length > 1 || (both.week !== undefined && !deadlines.every(isWeekday));
 }

@@ -4,6 +4,7 @@ import type { NamedDay } from './facts';
 import type { Reader } from './reader';
 import { firstOccurrence } from '../../tasks/repeat-dates';
 import { dayFrom, monthStart, partsOf, plusMonths } from '../../time/days';
+import { cardinal, ordinal, within } from './numbers';
 
 export type PlaceInMonth = Extract<Pattern, { unit: 'monthly' }>['on'];
 /** A month, and how many months on to look if the day has passed in it: 12 for "May", 0 for "May 2027". */
@@ -18,12 +19,17 @@ export function monthOfYear(reader: Reader, month: number, year?: number): Month
   return { first: dayFrom({ year: year ?? partsOf(reader.setting.today).year, month, date: 1 }), step: year ? 0 : 12 };
 }
 
+function spelledYear(reader: Reader): number | undefined {
+  const years = ordinal(reader, 'ordinal') ?? cardinal(reader);
+  return within(years, 20, 99) ? 2000 + years : undefined;
+}
+
 /** ", 2027", "2027 року", "next year", but not the price in "15 марта 2000 грн". */
 export function yearAfterDate(reader: Reader): number | undefined {
   return reader.attempt(() => {
     reader.gluedSign(',-/');
-    const digits = reader.digits(/^(?:19|20|21)\d\d$/);
-    return digits && (reader.take('yearWord') !== undefined || !reader.sees('measure')) && Number(digits[0]);
+    const year = reader.take('century') ? spelledYear(reader) : Number(reader.digits(/^\d{4}$/)?.[0]);
+    return within(year, 1900, 2199) && (reader.take('yearWord') !== undefined || !reader.sees('measure')) && year;
   }) ?? reader.attempt(() => {
     reader.take('of');
     const which = reader.value('which');

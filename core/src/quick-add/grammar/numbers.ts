@@ -1,6 +1,7 @@
 import type { Ordinal } from '../lexicon/senses';
+import type { Token } from '../tokens';
 import type { Reader } from './reader';
-import { isNumeral } from '../tokens';
+import { isNumeral, means } from '../tokens';
 
 export function within(value: number | undefined, least: number, most: number): value is number {
   return value !== undefined && value >= least && value <= most;
@@ -32,7 +33,7 @@ export function ordinal(reader: Reader, sense: Ordinal): number | undefined {
   }) ?? spelled(reader, sense);
 }
 
-/** Whether a quantity has just ended, as before the "в час" of "60 км в час". */
-export function followsQuantity(reader: Reader): boolean {
-  return isNumeral(reader.peek(-1)) || reader.follows('measure');
+/** Whether a quantity ends here, as before the "в час" of "60 км в час". */
+export function endsQuantity(token: Token | undefined): boolean {
+  return isNumeral(token) || means(token, 'measure');
 }

@@ -1,6 +1,7 @@
 import type { Lead } from '../lexicon/senses';
 import type { Certainty, FoundDay, NamedDay } from './facts';
 import type { Reader } from './reader';
+import { isCapitalised, means } from '../tokens';
 import { isFirm, LIKELY, SURE, WEAK } from './facts';
 import { dayIn, monthOfYear } from './months';
 import { within } from './numbers';
@@ -20,13 +21,24 @@ function certaintyOf([text = '', first = '', separator, second = '', year]: stri
   const isPadded = first.startsWith('0') || second.startsWith('0');
   if (year)
     return year.length === 4 || separator === '/' || second.length === 2 ? SURE : WEAK;
+  if (FRACTION.test(text))
+    return isFirm(lead) ? LIKELY : WEAK;
   if (separator === '/')
-    return isPadded ? SURE : FRACTION.test(text) && !isFirm(lead) ? WEAK : LIKELY;
+    return isPadded || isFirm(lead) ? SURE : LIKELY;
   if (second.length === 1 || Number(second) > 12)
     return lead === 'on' && inEnglish ? LIKELY : WEAK;
-  if (first.length === 1 && inEnglish)
+  // "В 10.05" is left to be read as a time.
+  if (inEnglish ? first.length === 1 : lead === 'on')
     return isFirm(lead) ? LIKELY : WEAK;
-  return isPadded ? SURE : LIKELY;
+  return isPadded || (!inEnglish && (first.length === 2 || isFirm(lead))) ? SURE : LIKELY;
+}
+
+/** Whether the words before make it a reference, a version, an operand or a house number ("на Франка 12/3"). */
+function isOtherNumber(reader: Reader, digits: string, lead?: Lead): boolean {
+  if (digits.includes('.'))
+    return reader.follows('label') || reader.follows('product', reader.followsEnglish() ? 1 : 2);
+  const isAddress = reader.follows('street', 4) || (isCapitalised(reader.peek(-1)) && means(reader.peek(-2), 'toward'));
+  return reader.follows('label') || (isAddress && !lead) || (FRACTION.test(digits) && reader.follows('arithmetic', 6));
 }
 
 export function numericDate(reader: Reader, lead?: Lead): FoundDay | undefined {
@@ -38,16 +50,13 @@ export function numericDate(reader: Reader, lead?: Lead): FoundDay | undefined {
     const found = dayOf(reader, [isoMonth, isoDate], isoYear);
     return found && { ...found, certainty: SURE };
   }
-  const isNamed = reader.follows('label')
-    || (token.key.includes('.') ? reader.follows('product', lead === 'on' || lead === 'by' ? 1 : 2) : !lead && reader.follows('street', 4))
-    || (FRACTION.test(token.key) && reader.follows('arithmetic', 6));
-  const inEnglish = /^[a-z]/.test(reader.peek(-1)?.key ?? '');
+  const isNamed = isOtherNumber(reader, token.key, lead);
+  const inEnglish = reader.followsEnglish();
   const parts = reader.digits(YEAR_LAST);
   const [, first = '', , second = '', year] = parts ?? [];
-  if (!parts || (isNamed && year?.length !== 4) || (reader.sees('measure', 'unit', 'meridiem', 'partOfHour') && !reader.sees('yearWord')))
+  const hasYearWord = year && reader.take('yearWord');
+  if (!parts || (isNamed && year?.length !== 4) || (!hasYearWord && (reader.atMeasure() || reader.sees('meridiem', 'partOfHour'))))
     return undefined;
-  if (year)
-    reader.take('yearWord');
   const [month, date] = reader.setting.dateOrder === 'mdy' ? [first, second] : [second, first];
   const found = dayOf(reader, [month, date], year) ?? dayOf(reader, [date, month], year);
   return found && { ...found, certainty: certaintyOf(parts, lead, inEnglish) };

@@ -34,12 +34,21 @@ export class Reader {
     return dotted || this.tokens.slice(Math.max(0, this.at - reach), this.at).some(token => means(token, sense));
   }
 
+  followsEnglish(at = this.at): boolean {
+    return /^[a-z]/.test(this.tokens[at - 1]?.key ?? '');
+  }
+
+  /** Whether the number just read is a quantity. "Day" is left out: "March 15 day off", "15.03 день народження". */
+  atMeasure(): boolean {
+    return this.sees('measure') || this.ahead(() => this.take('unit', entry => !entry.doubtful && entry.value !== 'day'));
+  }
+
   /** Whether what comes next cannot be a noun that the words before it describe or count. */
   atBoundary(): boolean {
     const next = this.peek();
     if (this.sees('measure') || (this.sees('and', 'or') && isNumeral(this.peek(1))))
       return false;
-    return next?.kind !== 'word' || this.sees('link', 'verb') || INFINITIVE.test(next.key);
+    return next?.kind !== 'word' || this.sees('link', 'verb', 'person') || INFINITIVE.test(next.key);
   }
 
   take<S extends Sense>(sense: S, accepts?: (entry: Entry<S>) => boolean): Entry<S> | undefined {

@@ -1,10 +1,11 @@
 import type { Day } from '../../model/records';
+import type { Entry } from '../lexicon';
 import type { Lead, ValueOf } from '../lexicon/senses';
 import type { FoundDay } from './facts';
 import type { Reader } from './reader';
 import { monthStart, partsOf, plusDays, plusMonths, weekdayOf, weekStart } from '../../time/days';
 import { isNumeral, isShouted } from '../tokens';
-import { isFirm, LIKELY, SURE } from './facts';
+import { isFirm, LIKELY, NEVER, SURE, WEAK } from './facts';
 import { plusSpan, span, spanAhead } from './spans';
 
 const [WEDNESDAY, FRIDAY, SATURDAY] = [2, 4, 5];
@@ -14,63 +15,47 @@ const notBefore = (day: Day, earliest: Day): Day => day < earliest ? earliest : 
 
 function nearDay(reader: Reader, lead?: Lead): FoundDay | undefined {
   // The "on" of "turn the heating on tomorrow" belongs to the title.
-  const ahead = lead === 'on' ? undefined : reader.value('nearDay');
-  return ahead === undefined ? undefined : { day: plusDays(reader.setting.today, ahead), certainty: SURE };
-}
-
-/** The Monday of "next week", "на цьому тижні" or "in two weeks". */
-function week(reader: Reader): Day | undefined {
-  const days = reader.attempt(() => {
-    reader.take('inPeriod');
-    const which = reader.value('which');
-    return which && reader.takeValue('unit', 'week') && (which === 'this' ? 0 : 7);
-  }) ?? reader.attempt(() => {
-    const length = spanAhead(reader);
-    return length && length.months + length.minutes + length.days % 7 === 0 && length.days;
-  });
-  return days === undefined ? undefined : plusDays(weekStart(reader.setting.today), days);
+  const word = lead === 'on' ? undefined : reader.take('nearDay');
+  // The adjective counts in "до завтрашнего дня" and "к завтрашнему утру", not in "к завтрашнему уроку".
+  const counts = !word?.doubtful || (isFirm(lead) && (reader.sees('partNoun') || reader.takeValue('unit', 'day')));
+  return word && counts ? { day: plusDays(reader.setting.today, word.value), certainty: SURE } : undefined;
 }
 
 /** Not the exam "SAT", nor the watts of "60 Вт". */
-function weekdayName(reader: Reader): number | undefined {
-  const isOther = (isShouted(reader.peek()) && !isShouted(reader.peek(-1))) || (isNumeral(reader.peek(-1)) && !reader.known.clock);
-  return reader.take('weekday', entry => !(entry.doubtful && entry.short && isOther))?.value;
+function weekdayName(reader: Reader): Entry<'weekday'> | undefined {
+  const isAcronym = isShouted(reader.peek()) && !isShouted(reader.peek(-1));
+  const isUnit = isNumeral(reader.peek(-1)) && !reader.known.clock;
+  return reader.take('weekday', entry => !(entry.doubtful && entry.short && (entry.language === 'en' ? isAcronym : isUnit)));
 }
 
-/** "Friday", "next Friday", "Friday next week", "через тиждень у п’ятницю". */
+/** "Friday", "this Friday", "next Friday", "Friday after next", and the British "Friday week". */
 function weekday(reader: Reader, lead?: Lead): FoundDay | undefined {
   const { today } = reader.setting;
-  const weekBefore = week(reader);
-  if (weekBefore) {
-    reader.sign(',');
-    reader.take('on');
-  }
   const which = reader.value('which');
-  const hasArticle = reader.take('article');
-  const named = weekdayName(reader);
-  if (named === undefined)
+  const name = weekdayName(reader);
+  if (!name)
     return undefined;
   const weeksAhead = reader.take('afterNext') ? 2 : Number(which === 'next');
-  const monday = weeksAhead > 0
-    ? plusDays(weekStart(today), 7 * weeksAhead)
-    : weekBefore ?? reader.attempt(() => {
-      reader.take('of', entry => !entry.doubtful);
-      return week(reader);
-    });
-  if (monday)
-    return { day: plusDays(monday, named), certainty: SURE };
-  const ahead = (named - weekdayOf(today) + 7) % 7 || (which === 'this' ? 0 : 7);
-  const certainty = which || isFirm(lead) ? SURE : LIKELY;
-  return hasArticle ? undefined : { day: plusDays(today, ahead), pattern: { unit: 'weekly', weekdays: [named] }, certainty };
+  if (weeksAhead > 0)
+    return { day: plusDays(weekStart(today), 7 * weeksAhead + name.value), certainty: SURE };
+  const day = plusDays(today, (name.value - weekdayOf(today) + 7) % 7 || (which === 'this' ? 0 : 7));
+  // With no preposition, "среда" is as likely an environment.
+  const certainty = which || isFirm(lead) ? SURE : !lead && name.language === 'ru' && name.doubtful && !name.short ? WEAK : LIKELY;
+  const isWeekLater = reader.followsEnglish()
+    && reader.attempt(() => reader.take('unit', entry => entry.value === 'week' && !entry.doubtful) && reader.atBoundary());
+  return isWeekLater ? { day: plusDays(day, 7), certainty } : { day, pattern: { unit: 'weekly', weekdays: [name.value] }, certainty };
 }
 
 function weekend(reader: Reader, lead?: Lead): FoundDay | undefined {
   const { today } = reader.setting;
+  const isFor = lead === 'for' || reader.sees('for');
   const hasPreposition = reader.take('inPeriod') !== undefined;
   const which = reader.value('which');
-  if (!(hasPreposition || which) || lead === 'for' || !reader.take('weekend'))
+  if (!(hasPreposition || which) || !reader.take('weekend'))
     return undefined;
-  return { day: notBefore(plusDays(weekStart(today), SATURDAY + (which === 'next' ? 7 : 0)), today), certainty: which ? SURE : LIKELY };
+  const day = notBefore(plusDays(weekStart(today), SATURDAY + (which === 'next' ? 7 : 0)), today);
+  // "На выходных" says when, and "на выходные" what for.
+  return { day, certainty: isFor && !reader.follows('whenCase') ? NEVER : which ? SURE : LIKELY };
 }
 
 function edgeOf(unit: 'week' | keyof typeof MONTHS_IN, edge: ValueOf<'edge'>, { today, ahead }: { today: Day; ahead: number }): Day {
@@ -94,17 +79,21 @@ function period(reader: Reader, lead?: Lead): FoundDay | undefined {
   const which = reader.value('which');
   const unit = reader.take('unit', entry => !entry.doubtful)?.value;
   const ahead = reader.take('afterNext') ? 2 : Number(which !== undefined && which !== 'this');
-  if ((unit !== 'week' && unit !== 'month' && unit !== 'quarter' && unit !== 'year') || lead === 'for' || (!named && !which && !ahead))
+  if ((unit !== 'week' && unit !== 'month' && unit !== 'quarter' && unit !== 'year') || (!named && !which && !ahead))
     return undefined;
   const edge = named ?? (ahead > 0 ? 'start' : 'end');
   const day = edgeOf(unit, edge, { today, ahead });
   const coming = day < today && edge !== 'end' && !which ? edgeOf(unit, edge, { today, ahead: 1 }) : notBefore(day, today);
-  return { day: coming, certainty: which || isFirm(lead) ? SURE : LIKELY };
+  // In "meals for next week" and "спланировать следующую неделю" the period is the task's object.
+  const saysWhen = named !== undefined || isFirm(lead) || (reader.followsEnglish() ? lead !== 'for' : lead === 'from' || reader.follows('whenCase'));
+  return { day: coming, standsForWeek: unit === 'week' && !named, certainty: !saysWhen ? NEVER : which || isFirm(lead) ? SURE : LIKELY };
 }
 
 function daysAhead(reader: Reader): FoundDay | undefined {
   const length = spanAhead(reader);
-  return length?.minutes === 0 ? { day: plusSpan(reader.setting.today, length), certainty: length.certainty } : undefined;
+  if (length?.minutes !== 0)
+    return undefined;
+  return { day: plusSpan(reader.setting.today, length), standsForWeek: length.months + length.days % 7 === 0, certainty: length.certainty };
 }
 
 /** "Two weeks from tomorrow", "a week on Friday". */

@@ -1,5 +1,6 @@
 import type { Pattern } from '../../tasks/repeat-rule';
-import type { Unit } from '../lexicon/senses';
+import type { Entry } from '../lexicon';
+import type { Sense, Unit } from '../lexicon/senses';
 import type { Facts, Finding } from './facts';
 import type { Reader } from './reader';
 import { MAX_EVERY } from '../../tasks/repeat-rule';
@@ -13,6 +14,7 @@ import { span, term } from './spans';
 const WORKDAYS = [0, 1, 2, 3, 4];
 const WEEKEND = [5, 6];
 const WEEK = [...WORKDAYS, ...WEEKEND];
+const LIST_STARTS: Sense[] = ['weekday', 'weekdayPlural', 'workdays', 'weekends', 'from'];
 const DAILY = { unit: 'daily', every: 1 } as const;
 
 const CYCLES: Partial<Record<Unit, [Pattern['unit'], number]>> = {
@@ -29,6 +31,8 @@ const onWeekdays = (weekdays: number[]): Facts => ({ pattern: { unit: 'weekly', 
 function everySoMany(count: number, of: Unit): Finding | undefined {
   if (of === 'year' && !Number.isInteger(count))
     return everySoMany(count * 12, 'month');
+  if (of === 'hour')
+    return everySoMany(count / 24, 'day');
   const [unit, size = 0] = CYCLES[of] ?? [];
   const every = count * size;
   return unit && Number.isInteger(every) && within(every, 1, MAX_EVERY) ? { facts: { cycle: { unit, every } }, certainty: SURE } : undefined;
@@ -98,7 +102,7 @@ function everyDate(reader: Reader): Finding | undefined {
 
 function afterEvery(reader: Reader): Finding | undefined {
   reader.take('on');
-  if (!reader.take('every'))
+  if (!reader.take('every') && !reader.ahead(() => reader.take('other', entry => !entry.doubtful)))
     return undefined;
   const fromDone = reader.gluedSign('!');
   const found = reader.best([everyUnit, everyWeekday, everyPartOfDay, everyDate]);
@@ -114,26 +118,36 @@ function afterOnce(reader: Reader): Finding | undefined {
 /** "Daily", "по вечерам", but not the adjective of "weekly report". */
 function adverb(reader: Reader): Finding | undefined {
   const word = reader.take('frequency') ?? reader.take('partEachDay');
-  const goesOn = isNumeral(reader.peek()) || reader.sees('weekday', 'every', 'from', 'until', 'except');
+  const goesOn = isNumeral(reader.peek()) || reader.sees('weekday', 'leadingMonth', 'every', 'from', 'until', 'except');
   if (!word || (word.doubtful && !goesOn && (!reader.atBoundary() || reader.sees('verb'))))
     return undefined;
-  return word.sense === 'frequency' ? everySoMany(1, word.value) : { facts: { cycle: DAILY, part: word.value }, certainty: SURE };
+  return word.sense === 'frequency'
+    ? everySoMany(1, word.value)
+    : { facts: { cycle: reader.known.cycle ?? DAILY, part: word.value }, certainty: SURE };
+}
+
+/** "Mon/Wed" and "з понеділка по п’ятницю" recur. "Tuesday and Thursday" may be two days of one week. */
+function readsAsTimetable(first: Entry, weekdays: number[]): boolean {
+  return first.sense === 'from' ? weekdays.length > 4 && !first.doubtful : first.short || weekdays.length > 2;
 }
 
 /** With no "every": "on Mondays", "по будням", "Mon/Wed/Fri", and the "Monday and Thursday" beside "weekly". */
 function bareWeekdays(reader: Reader): Finding | undefined {
   const isCounted = isNumeral(reader.peek(-1)) && !reader.known.clock;
+  const isAskedAbout = reader.follows('whether', 6);
   const preposition = reader.sees('weekends') ? undefined : reader.take('onEach') ?? reader.take('on') ?? reader.take('at');
-  const first = reader.peek()?.entries.find(entry => ['weekday', 'weekdayPlural', 'workdays', 'weekends', 'from'].includes(entry.sense));
+  const first = reader.peek()?.entries.find(entry => LIST_STARTS.includes(entry.sense));
   const weekdays = first && weekdayList(reader);
-  if (!weekdays || (isCounted && !preposition && first.sense !== 'weekday' && first.keys.length < 3 && first.language === 'en'))
+  if (!weekdays)
     return undefined;
   const isPlural = (first.sense !== 'weekday' && first.sense !== 'from') || (first.short && preposition?.sense === 'onEach');
-  if (!isPlural && weekdays.length === 1)
+  // "5 working days", "трудовые будни".
+  const isNoun = !preposition && (isCounted || (first.doubtful && !isNumeral(reader.peek())));
+  if (isPlural ? isNoun : weekdays.length === 1)
     return undefined;
-  const isRepeat = isPlural || first.short || besideRepeat(reader) || (first.sense === 'from' ? weekdays.length > 4 && !first.doubtful : weekdays.length > 2);
-  const certainty = !isRepeat ? NEVER : preposition || first.language !== 'en' ? SURE : LIKELY;
-  return { facts: onWeekdays(weekdays), certainty, lead: preposition && 'on' };
+  const isRepeat = !isAskedAbout && (isPlural || readsAsTimetable(first, weekdays) || besideRepeat(reader));
+  const certainty = preposition || first.language !== 'en' ? SURE : LIKELY;
+  return { facts: onWeekdays(weekdays), certainty: isRepeat ? certainty : NEVER, lead: preposition && 'on' };
 }
 
 /** What can follow a repeat: "except Sunday", "for 2 weeks", "after completion". */

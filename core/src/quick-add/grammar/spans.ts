@@ -7,7 +7,8 @@ import { wallClock } from '../../time/zone';
 import { WHOLE_DAY } from '../day-parts';
 import { isNumeral, means } from '../tokens';
 import { LIKELY, SURE } from './facts';
-import { cardinal, followsQuantity, within } from './numbers';
+import { cardinal, endsQuantity, within } from './numbers';
+import { DASHES } from './reader';
 
 const SIZES: Record<Exclude<Unit, 'workday'>, Partial<Span>> = {
   minute: { minutes: 1 },
@@ -25,7 +26,10 @@ type Term = { count: number; unit: Unit };
 
 function count(reader: Reader): number | undefined {
   const decimal = reader.digits(/^(\d{1,3})[.,](\d\d?)$/);
-  return decimal ? Number(`${decimal[1]}.${decimal[2]}`) : cardinal(reader) ?? reader.value('amount');
+  const least = decimal ? Number(`${decimal[1]}.${decimal[2]}`) : cardinal(reader);
+  // "In 2-3 days" is due in two.
+  reader.attempt(() => least !== undefined && reader.gluedSign(DASHES) && within(cardinal(reader), least + 1, 999));
+  return least ?? reader.value('amount');
 }
 
 /** "3 days", "an hour and a half", "два с половиной часа", "тиждень". */
@@ -87,15 +91,17 @@ function afterPreposition(reader: Reader): SpanAhead | undefined {
 }
 
 /** Ukrainian "за годину" is "in an hour", but "звіт за тиждень" is a week's report and "5 км за годину" a speed. */
-function withinHours(reader: Reader): SpanAhead | undefined {
-  const length = reader.sees('inHours') && reader.setting.language === 'uk' && !followsQuantity(reader) && reader.take('inHours') && span(reader);
-  return length && length.minutes > 0 ? { ...length, certainty: LIKELY } : undefined;
+function afterInOrFor(reader: Reader): SpanAhead | undefined {
+  if (!reader.take('inOrFor') || reader.setting.language !== 'uk' || endsQuantity(reader.peek(-2)) || reader.follows('account', 6))
+    return undefined;
+  const length = span(reader);
+  return length && length.months < 3 ? { ...length, certainty: LIKELY } : undefined;
 }
 
 /** "Минут через двадцать". */
 function unitFirst(reader: Reader): SpanAhead | undefined {
   const unit = reader.take('unit', entry => entry.language !== 'en')?.value;
-  const times = unit && reader.take('in') && cardinal(reader);
+  const times = unit && (reader.take('in') ?? reader.take('inOrFor')) && cardinal(reader);
   if (!times || unit === 'workday' || reader.sees('unit'))
     return undefined;
   const { months = 0, days = 0, minutes = 0 } = SIZES[unit];
@@ -109,7 +115,7 @@ function fromNow(reader: Reader): SpanAhead | undefined {
 
 /** "In 3 days", "two weeks from now", but not "in 2 days before the flight", which counts from something else. */
 export function spanAhead(reader: Reader): SpanAhead | undefined {
-  const found = reader.best([afterPreposition, withinHours, unitFirst, fromNow]);
+  const found = reader.best([afterPreposition, afterInOrFor, unitFirst, fromNow]);
   const next = reader.peek(1);
   return reader.sees('relativeTo') && !reader.sees('part') && !isNumeral(next) && !means(next, 'namedHour') ? undefined : found;
 }

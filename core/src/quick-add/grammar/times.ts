@@ -1,10 +1,14 @@
+import type { Entry } from '../lexicon';
 import type { DayPart, Lead } from '../lexicon/senses';
 import type { Finding, FoundClock } from './facts';
 import type { Reader } from './reader';
 import { HALF_DAY, minutesIn, WHOLE_DAY } from '../day-parts';
-import { clockFace } from './clock-faces';
-import { isFirm, LIKELY, NEVER, repeats, SURE, WEAK } from './facts';
+import { isFirm, LIKELY, namesDay, NEVER, repeats, SURE, WEAK } from './facts';
 import { DASHES } from './reader';
+import { SPOKEN_CLOCKS } from './spoken-clocks';
+import { WRITTEN_CLOCKS } from './written-clocks';
+
+const FACES = [...WRITTEN_CLOCKS, ...SPOKEN_CLOCKS];
 
 /** `marked` is set when "pm" or "вечора" gave the half of the day. */
 type MarkedClock = FoundClock & { marked?: boolean; part?: DayPart };
@@ -27,7 +31,8 @@ function withPart(reader: Reader, face: FoundClock): MarkedClock | undefined {
 }
 
 function clock(reader: Reader, lead?: Lead): MarkedClock | undefined {
-  const face = clockFace(reader, lead);
+  const canStart = reader.peek()?.kind === 'digits' || reader.sees('number', 'hourOrdinal', 'clockFraction', 'without', 'namedHour');
+  const face = canStart && reader.best(FACES.map(form => () => form(reader, lead)));
   if (!face || reader.sees('measure'))
     return undefined;
   reader.take('hourWord', entry => !entry.doubtful || isFirm(lead) || face.exact);
@@ -43,7 +48,8 @@ function range(reader: Reader, lead?: Lead): MarkedClock | undefined {
   if (!start || (start.certainty === NEVER && !isAnnounced && !reader.peek()?.glued && (reader.sees('by') || !reader.sees('to'))))
     return undefined;
   const end = (reader.sign(DASHES) || reader.take(between ? 'and' : 'through')) && clock(reader, isAnnounced ? 'by' : lead);
-  if (!end)
+  // After a repeat, the "01.06" of "в 19:00 до 01.06" is its last day.
+  if (!end || (end.certainty === WEAK && repeats(reader.known)))
     return undefined;
   const certainty = end.certainty === SURE ? SURE : start.certainty || (isAnnounced || lead ? NEVER : WEAK);
   if (start.exact || !end.marked)
@@ -54,8 +60,7 @@ function range(reader: Reader, lead?: Lead): MarkedClock | undefined {
 
 function timeAfter(reader: Reader, lead?: Lead): Finding | undefined {
   const found = reader.best([() => clock(reader, lead), () => range(reader, lead)]);
-  const followsDay = reader.known.day ?? reader.known.end ?? repeats(reader.known);
-  if (!found || found.certainty === NEVER || (found.certainty === WEAK && !followsDay))
+  if (!found || found.certainty === NEVER || (found.certainty === WEAK && !namesDay(reader.known)))
     return undefined;
   const { minutes, exact, part } = found;
   const certainty = reader.take('exactly') ? SURE : found.certainty;
@@ -64,24 +69,24 @@ function timeAfter(reader: Reader, lead?: Lead): Finding | undefined {
 }
 
 export function time(reader: Reader): Finding | undefined {
+  const isApt = (preposition: Entry): boolean => !preposition.doubtful || namesDay(reader.known);
   return reader.best([
-    () => reader.take('at') && timeAfter(reader, 'at'),
+    () => reader.take('at', isApt) && timeAfter(reader, 'at'),
     () => (reader.take('by') ?? reader.take('after')) && timeAfter(reader, 'by'),
     () => reader.take('for') && timeAfter(reader, 'for'),
-    () => reader.take('from', entry => !entry.doubtful || reader.known.day !== undefined) && timeAfter(reader, 'from'),
+    () => reader.take('from', isApt) && timeAfter(reader, 'from'),
     () => timeAfter(reader),
   ]);
 }
 
 /** "In the evening", "tonight", "this morning", and the "night" of "Friday night" but not of "movie night". */
 export function partOfDay(reader: Reader): Finding | undefined {
-  const isFor = reader.sees('for');
-  const part = reader.value('part');
+  const part = reader.take('part');
   if (part)
-    return isFor ? { facts: { part }, certainty: WEAK, lead: 'for' } : { facts: { part }, certainty: SURE };
-  const noun = (reader.known.day ?? reader.known.end ?? reader.known.pattern) && reader.value('partNoun');
+    return { facts: { part: part.value }, certainty: part.doubtful ? WEAK : SURE };
+  const noun = namesDay(reader.known) && reader.take('partNoun');
   if (noun)
-    return { facts: { part: noun }, certainty: LIKELY };
+    return { facts: { part: noun.value }, certainty: noun.language === 'en' ? LIKELY : WEAK };
   const lead = (reader.take('by') ?? reader.take('for'))?.sense;
   const ofToday = reader.value('partOfToday') ?? (reader.takeValue('which', 'this') ? reader.value('partNoun') : undefined);
   return ofToday && { facts: { day: { day: reader.setting.today }, part: ofToday }, certainty: SURE, lead };

@@ -18,24 +18,25 @@ export type Entry<S extends Sense = Sense> = {
 };
 
 const LEXICONS: Record<Language, Lexicon> = { en, uk, ru };
+const KEY = /\d+(?:\/\d+)?|[a-z\u0400-\u04FF][a-z\u0400-\u04FF'~]*|\S/g;
 
 /** How a word is looked up. People type `ё` as `е`, and the Ukrainian apostrophe in many ways or not at all. */
 export function keyOf(word: string): string {
   return fold(word).replace(/ё/g, 'е').replace(/['`‘´"](?=[яюєї])/g, '');
 }
 
+/** Each way through the choices of `a(b|c)d(e|)`. */
 function expand(spelling: string): string[] {
-  const [group, choices] = /\(([^()]*)\)/.exec(spelling) ?? [];
-  return group && choices ? choices.split('|').flatMap(choice => expand(spelling.replace(group, choice))) : [spelling];
+  return spelling.split(/[()]/).reduce((starts, choices) => choices.split('|').flatMap(choice => starts.map(start => start + choice)), ['']);
 }
 
-function entriesFor(spellings: string, meaning: Pick<Entry, 'sense' | 'value' | 'language'>): Entry[] {
-  return keyOf(spellings).split(/,\s*/).flatMap(expand).map(spelling => ({
-    keys: spelling.replace(/\.?\??$/, '').match(/\d+(?:\/\d+)?|[a-z\u0400-\u04FF][a-z\u0400-\u04FF'~]*|\S/g) ?? [],
-    short: /\.\??$/.test(spelling),
-    doubtful: spelling.endsWith('?'),
-    ...meaning,
-  }));
+function entriesFor(spellings: string, { sense, value, language }: Pick<Entry, 'sense' | 'value' | 'language'>): Entry[] {
+  return keyOf(spellings).split(',').flatMap((marked) => {
+    const doubtful = marked.endsWith('?');
+    const short = marked.endsWith(doubtful ? '.?' : '.');
+    return expand(marked.slice(0, marked.length - Number(doubtful) - Number(short)))
+      .map(spelling => ({ keys: spelling.match(KEY) ?? [], sense, value, language, short, doubtful }));
+  });
 }
 
 function entriesOf(language: Language): Entry[] {
@@ -54,9 +55,11 @@ export function lookUp(key: string): Entry[] | undefined {
   return byFirstKey.get(key);
 }
 
-/** Ukrainian and Russian verbs and counted nouns are known by their endings, not listed. */
+/** Ukrainian and Russian verbs, counted nouns and cases are known by their endings, not listed. */
 export const INFINITIVE = /(?:[аеиоуыя]ть|[аиіуяїйсз]ти)(?:ся|сь)?$/;
 export const COUNTED_NOUN = /..(?:[ая]х|ов|ів)$/;
+export const GENITIVE = /го$/;
+export const NOT_GENITIVE = /[бвгджзклмнпрстфхцчшщьиыіе]$/;
 export const PREFIX = /^(?:що|пів|пол)/;
 
 /** Settles the few words that differ between the languages, such as "год": an hour or a year. */

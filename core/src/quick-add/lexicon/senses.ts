@@ -1,6 +1,6 @@
 export type Unit = 'minute' | 'hour' | 'day' | 'workday' | 'week' | 'fortnight' | 'month' | 'quarter' | 'year';
 /** `tonight` is the English night, which begins with the evening. */
-export type DayPart = 'morning' | 'lunch' | 'afternoon' | 'evening' | 'tonight' | 'night';
+export type DayPart = 'morning' | 'lunch' | 'afternoon' | 'evening' | 'tonight' | 'night' | 'smallHours';
 export type Ordinal = 'ordinal' | 'dateOrdinal' | 'hourOrdinal';
 /** The kinds of preposition that can begin a deadline. */
 export type Lead = 'at' | 'on' | 'by' | 'until' | 'from' | 'for';
@@ -38,9 +38,9 @@ type Values = {
   partEachDay: DayPart;
 };
 
-type DayWord = 'article' | 'of' | 'inPeriod' | 'last' | 'afterNext' | 'weekend' | 'dateWord' | 'yearWord' | 'endOfDay';
-type ClockWord = 'after' | 'between' | 'hourWord' | 'exactly' | 'past' | 'to' | 'toward' | 'without';
-type SpanWord = 'in' | 'inHours' | 'fromNow' | 'countedFrom' | 'andAHalf' | 'spanEnd' | 'relativeTo';
+type DayWord = 'article' | 'of' | 'inPeriod' | 'whenCase' | 'last' | 'afterNext' | 'weekend' | 'dateWord' | 'century' | 'yearWord' | 'endOfDay';
+type ClockWord = 'atOnly' | 'after' | 'between' | 'hourWord' | 'exactly' | 'early' | 'past' | 'to' | 'toward' | 'without';
+type SpanWord = 'in' | 'inOrFor' | 'fromNow' | 'countedFrom' | 'andAHalf' | 'spanEnd' | 'relativeTo';
 type RepeatWord = 'every' | 'once' | 'other' | 'onEach' | 'workdays' | 'weekends' | 'except' | 'lasting' | 'fromDone';
 type Joiner = 'and' | 'or' | 'through';
 type TitleWord = 'remind' | 'please' | 'remindOf' | 'abbreviation';
@@ -54,11 +54,19 @@ type ContextWord
   /** What follows is a topic or in the past: "notes from Monday". */
     | 'topic'
   /** Starts a new part of the sentence, so what precedes does not describe or count it. */
-    | 'link' | 'verb'
+    | 'link' | 'verb' | 'person'
+  /** A noun that a weekday describes even at the start of a line: "Sunday roast". */
+    | 'weekdayThing'
   /** The number before it is a quantity. */
     | 'measure'
   /** The number after it is a reference, a version, a ratio, an address or an operand. */
     | 'label' | 'product' | 'ratio' | 'street' | 'arithmetic'
+  /** The capitalised word after it is a name: "кафе Пятница". */
+    | 'named'
+  /** The period after it is what it covers: "звіт за тиждень". */
+    | 'account'
+  /** The days after it are asked about: "check if they open on Sundays". */
+    | 'whether'
   /** Opens a line whose hour is in the evening: "Dinner at 7". */
     | 'eveningEvent';
 
