@@ -277,6 +277,7 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_category" FOREIGN KEY ("category_id","user_id") REFERENCES "public"."categories"("id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_parent" FOREIGN KEY ("parent_id","user_id") REFERENCES "public"."tasks"("id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "login_codes_by_account" ON "login_codes" USING btree ("telegram_id");--> statement-breakpoint
+CREATE INDEX "login_codes_by_user" ON "login_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "login_codes_by_expiry" ON "login_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "session_tokens_by_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -295,8 +296,10 @@ CREATE INDEX "habits_by_version" ON "habits" USING btree ("user_id","version");-
 CREATE INDEX "tags_by_version" ON "tags" USING btree ("user_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "tags_by_name" ON "tags" USING btree ("name","user_id");--> statement-breakpoint
 CREATE INDEX "task_tags_by_version" ON "task_tags" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "task_tags_by_tag" ON "task_tags" USING btree ("tag_id","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "task_tags_by_task" ON "task_tags" USING btree ("task_id","user_id","tag_id");--> statement-breakpoint
 CREATE INDEX "tasks_by_version" ON "tasks" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "tasks_by_category" ON "tasks" USING btree ("category_id","user_id");--> statement-breakpoint
 CREATE INDEX "tasks_by_parent" ON "tasks" USING btree ("parent_id","user_id") WHERE "tasks"."parent_id" is not null;--> statement-breakpoint
+CREATE INDEX "tasks_by_completion" ON "tasks" USING btree ("user_id","completed_at","due_date") WHERE "tasks"."deleted_at" is null and ("tasks"."completed_at" is not null or "tasks"."due_date" is not null);--> statement-breakpoint
 CREATE INDEX "tasks_in_trash" ON "tasks" USING btree ("deleted_at") WHERE "tasks"."deleted_at" is not null and "tasks"."removal" is distinct from 'erased';

@@ -9,7 +9,7 @@ import Fastify, { LogController } from 'fastify';
 import { runBot } from './bot';
 import { SettingsError } from './config/settings';
 import { ChangeSignals } from './db/change-signals';
-import { applyMigrations, openDatabase } from './db/database';
+import { applyMigrations, closeDatabase, openDatabase } from './db/database';
 import { runHousekeeping } from './jobs/housekeeping';
 import { runMessageJobs } from './jobs/messages';
 import { createTranslator } from './lib/i18n';
@@ -64,7 +64,7 @@ export async function createServer({ config, clients, clock, log, web }: ServerP
   app.setErrorHandler(replyWithError);
   // First, since it ends the long polls that `drainOnClose` would otherwise wait for.
   app.addHook('preClose', () => signals.stop());
-  app.addHook('onClose', () => db.$client.end());
+  app.addHook('onClose', () => closeDatabase(db));
 
   await setSecurityHeaders(app, web.origin);
   drainOnClose(app);

@@ -36,8 +36,25 @@ export function recordJson(entity: Entity): SQL {
   return sql`(select to_json(record) from (select ${sql.raw(`'${entity}'`)} as entity, ${sql.join(fields, sql`, `)}) record)`;
 }
 
+function ownerOf(entity: Entity): Column {
+  const table = RECORD_TABLES[entity];
+  return 'userId' in table ? table.userId : table.id;
+}
+
 /** Limits a query to the account in its `userId` placeholder. */
 export function isOwned(entity: Entity): SQL {
-  const table = RECORD_TABLES[entity];
-  return eq('userId' in table ? table.userId : table.id, sql.placeholder('userId'));
+  return eq(ownerOf(entity), sql.placeholder('userId'));
+}
+
+/**
+ * That account's rows whose `column` is among `ids`. The owner is checked in a way that no index serves:
+ * PostgreSQL takes an account for a handful of rows, and would read all of it to find these.
+ */
+export function isOwnedAmong(entity: Entity, column: Column, ids: SQL): SQL {
+  return sql`${column} = any(${ids}) and ${ownerOf(entity)} is not distinct from ${sql.placeholder('userId')}`;
+}
+
+/** The array in a placeholder. In a subquery its length is hidden, so PostgreSQL does not plan each call afresh. */
+export function listIn(placeholder: string, type = 'uuid'): SQL {
+  return sql`(select ${sql.placeholder(placeholder)}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
 }

@@ -27,6 +27,7 @@ export const loginCodes = pgTable('login_codes', {
   expiresAt: instant().notNull(),
 }, table => [
   index('login_codes_by_account').on(table.telegramId),
+  index('login_codes_by_user').on(table.userId),
   index('login_codes_by_expiry').on(table.expiresAt),
   check('login_codes_code', lengthWithin(table.code, 32, 32)),
 ]);

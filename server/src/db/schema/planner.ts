@@ -102,6 +102,9 @@ export const tasks = pgTable('tasks', {
   index('tasks_by_version').on(table.userId, table.version),
   index('tasks_by_category').on(table.categoryId, table.userId),
   index('tasks_by_parent').on(table.parentId, table.userId).where(sql`${table.parentId} is not null`),
+  index('tasks_by_completion').on(table.userId, table.completedAt, table.dueDate).where(
+    sql`${table.deletedAt} is null and (${table.completedAt} is not null or ${table.dueDate} is not null)`,
+  ),
   index('tasks_in_trash').on(table.deletedAt).where(sql`${table.deletedAt} is not null and ${table.removal} is distinct from 'erased'`),
   check('tasks_title', sql`${table.removal} is not distinct from 'erased' or ${lengthWithin(table.title, 1, LIMITS.title)}`),
   check('tasks_notes', lengthWithin(table.notes, 0, LIMITS.notes)),
@@ -136,6 +139,7 @@ export const taskTags = pgTable('task_tags', {
   foreignKey({ name: 'task_tags_task', columns: [table.taskId, table.userId], foreignColumns: [tasks.id, tasks.userId] }).onDelete('cascade'),
   foreignKey({ name: 'task_tags_tag', columns: [table.tagId, table.userId], foreignColumns: [tags.id, tags.userId] }).onDelete('cascade'),
   index('task_tags_by_version').on(table.userId, table.version),
+  index('task_tags_by_tag').on(table.tagId, table.userId),
   uniqueIndex('task_tags_by_task').on(table.taskId, table.userId, table.tagId),
 ]);
 

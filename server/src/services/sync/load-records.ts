@@ -6,8 +6,8 @@ import type { MergeState } from '../../db/schema/planner';
 import type { StoredRecord } from './working-set';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../../db/database';
-import { isOwned, RECORD_TABLES, recordJson } from '../../db/record-tables';
-import { categories, habitChecks, habits, tags, tasks, taskTags } from '../../db/schema/planner';
+import { isOwned, isOwnedAmong, listIn, RECORD_TABLES, recordJson } from '../../db/record-tables';
+import { categories, habitChecks, tags, tasks, taskTags } from '../../db/schema/planner';
 
 /** Which records to read, by id unless the name says otherwise. The user, settings and Inbox always come too. */
 export type Wanted = {
@@ -30,48 +30,61 @@ function nothingWanted(): Wanted {
   return { task: [], category: [], tasksInCategories: [], tag: [], tagNames: [], taskTag: [], tagsOfTasks: [], habit: [], habitCheck: [], checkDays: [] };
 }
 
-const within = (column: Column, list: keyof Wanted): SQL => sql`${column} = any(${sql.placeholder(list)})`;
+type List = keyof Wanted;
+type Source = { entity: Entity; condition: SQL };
+type Select = { execute: (values: Record<string, unknown>) => Promise<{ record: SyncRecord; state: MergeState }[]> };
 
-function valuesOf(column: Column, entity: Entity, condition: SQL): SQL {
-  return sql`any(array(select ${column} from ${RECORD_TABLES[entity]} where ${isOwned(entity)} and ${condition}))`;
+const LISTS = Object.keys(nothingWanted()) as List[];
+
+const by = (entity: Entity, column: Column, ids: SQL): Source => ({ entity, condition: isOwnedAmong(entity, column, ids) });
+const byId = (entity: Entity, ids: SQL): Source => by(entity, RECORD_TABLES[entity].id, ids);
+const owned = (entity: Entity, condition = sql`true`): Source => ({ entity, condition: sql`${isOwned(entity)} and ${condition}` });
+const valuesOf = (column: Column, { entity, condition }: Source): SQL => sql`array(select ${column} from ${RECORD_TABLES[entity]} where ${condition})`;
+
+function withParents(taskIds: SQL): Source[] {
+  return [byId('task', taskIds), byId('task', valuesOf(tasks.parentId, byId('task', taskIds)))];
 }
 
-const selectWanted = prepared((db) => {
-  const linkedTasks = valuesOf(taskTags.taskId, 'taskTag', within(taskTags.id, 'taskTag'));
-  const sources: [Entity, SQL][] = [
-    ['user', sql`true`],
-    ['settings', sql`true`],
-    ['category', sql`${categories.isInbox}`],
-    ['category', within(categories.id, 'category')],
-    ['category', sql`${categories.id} = ${valuesOf(tasks.categoryId, 'task', within(tasks.id, 'task'))}`],
-    ['task', within(tasks.id, 'task')],
-    ['task', within(tasks.parentId, 'task')],
-    ['task', sql`${tasks.id} = ${valuesOf(tasks.parentId, 'task', within(tasks.id, 'task'))}`],
-    ['task', sql`${tasks.id} = ${linkedTasks}`],
-    ['task', sql`${tasks.id} = ${valuesOf(tasks.parentId, 'task', sql`${tasks.id} = ${linkedTasks}`)}`],
-    ['task', within(tasks.categoryId, 'tasksInCategories')],
-    ['tag', within(tags.id, 'tag')],
-    ['tag', within(tags.name, 'tagNames')],
-    ['tag', sql`${tags.id} = ${valuesOf(taskTags.tagId, 'taskTag', within(taskTags.taskId, 'tagsOfTasks'))}`],
-    ['taskTag', within(taskTags.id, 'taskTag')],
-    ['taskTag', within(taskTags.taskId, 'tagsOfTasks')],
-    ['habit', within(habits.id, 'habit')],
-    ['habit', sql`${habits.id} = ${valuesOf(habitChecks.habitId, 'habitCheck', within(habitChecks.id, 'habitCheck'))}`],
-    ['habitCheck', within(habitChecks.id, 'habitCheck')],
-    ['habitCheck', sql`${within(habitChecks.habitId, 'habit')} and ${within(habitChecks.date, 'checkDays')}`],
-  ];
-  const selects = sources.map(([entity, condition]) => {
+const SOURCES: Record<List, (ids: SQL) => Source[]> = {
+  task: ids => [...withParents(ids), by('task', tasks.parentId, ids), byId('category', valuesOf(tasks.categoryId, byId('task', ids)))],
+  category: ids => [byId('category', ids)],
+  tasksInCategories: ids => [by('task', tasks.categoryId, ids)],
+  tag: ids => [byId('tag', ids)],
+  tagNames: () => [owned('tag', sql`${tags.name} = any(${listIn('tagNames', 'text')})`)],
+  taskTag: ids => [byId('taskTag', ids), ...withParents(valuesOf(taskTags.taskId, byId('taskTag', ids)))],
+  tagsOfTasks: ids => [by('taskTag', taskTags.taskId, ids), byId('tag', valuesOf(taskTags.tagId, by('taskTag', taskTags.taskId, ids)))],
+  habit: ids => [byId('habit', ids)],
+  habitCheck: ids => [byId('habitCheck', ids), byId('habit', valuesOf(habitChecks.habitId, byId('habitCheck', ids)))],
+  checkDays: () => [{
+    entity: 'habitCheck',
+    condition: sql`${isOwnedAmong('habitCheck', habitChecks.habitId, listIn('habit'))} and ${habitChecks.date} = any(${listIn('checkDays', 'date')})`,
+  }],
+};
+
+function prepareSelect(db: Db, lists: List[], name: string): Select {
+  const always = [owned('user'), owned('settings'), owned('category', sql`${categories.isInbox}`)];
+  const selects = [...always, ...lists.flatMap(list => SOURCES[list](listIn(list)))].map(({ entity, condition }) => {
     const table = RECORD_TABLES[entity];
-    return sql`select ${recordJson(entity)} as record, ${table.mergeState} as state from ${table} where ${isOwned(entity)} and ${condition}`;
+    return sql`select ${recordJson(entity)} as record, ${table.mergeState} as state from ${table} where ${condition}`;
   });
   return db
     .select({ record: sql<SyncRecord>`record`, state: sql<MergeState>`state` })
     .from(sql`(${sql.join(selects, sql` union all `)}) wanted`)
-    .prepare('select_wanted');
-});
+    .prepare(name);
+}
+
+/** Each source costs time even with nothing to find, so the commonest writes get statements with fewer. */
+const SHAPES: List[][] = [['task', 'category'], ['task', 'category', 'tag', 'tagNames', 'taskTag', 'tagsOfTasks'], ['habit', 'habitCheck', 'checkDays']];
+
+const selectWanted = prepared(db => ({
+  some: SHAPES.map((lists, index) => prepareSelect(db, lists, `select_wanted_${index}`)),
+  all: prepareSelect(db, LISTS, 'select_wanted'),
+}));
 
 export async function loadRecords(db: Db, userId: string, wanted: Partial<Wanted>): Promise<StoredRecord[]> {
-  const rows = await selectWanted(db).execute({ ...nothingWanted(), ...wanted, userId });
+  const { some, all } = selectWanted(db);
+  const shape = SHAPES.findIndex(lists => LISTS.every(list => lists.includes(list) || !wanted[list]?.length));
+  const rows = await (some[shape] ?? all).execute({ ...nothingWanted(), ...wanted, userId });
   return rows.map(({ record, state }) => ({ ...state, record }));
 }
 

@@ -6,7 +6,7 @@ import { LIMITS } from '@pora/core/model/limits';
 import { ENTITIES } from '@pora/core/model/records';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../../db/database';
-import { isOwned, RECORD_TABLES, recordJson } from '../../db/record-tables';
+import { isOwned, isOwnedAmong, listIn, RECORD_TABLES, recordJson } from '../../db/record-tables';
 
 export type PulledPage = { records: SyncRecord[]; cursor: number; more: boolean };
 
@@ -32,7 +32,7 @@ export async function pullPage(db: Db, userId: string, cursor: number): Promise<
 const selectNamed = prepared((db) => {
   const selects = ENTITIES.map((entity) => {
     const table = RECORD_TABLES[entity];
-    return sql`select ${recordJson(entity)} as record from ${table} where ${isOwned(entity)} and ${table.id} = any(${sql.placeholder(entity)})`;
+    return sql`select ${recordJson(entity)} as record from ${table} where ${isOwnedAmong(entity, table.id, listIn(entity))}`;
   });
   return db
     .select({ record: sql<SyncRecord>`record` })

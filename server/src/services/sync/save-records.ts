@@ -18,7 +18,8 @@ function prepareUpsert(db: Db, entity: Entity): Upsert {
   const table = RECORD_TABLES[entity];
   const columns = Object.entries<Column>(getTableColumns(table));
   const shape = sql.join(columns.map(([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`), sql`, `);
-  const updated = columns.filter(([name]) => name !== 'id' && name !== 'userId');
+  // Setting a key, even to the value it has, would lock out the rows that refer to this one.
+  const updated = columns.filter(([name, column]) => name !== 'id' && name !== 'userId' && !column.isUnique);
   return db
     .insert(table)
     .select(sql`select * from json_to_recordset(${sql.placeholder('rows')}) as incoming(${shape})`)
