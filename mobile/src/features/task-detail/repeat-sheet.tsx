@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { WeekdayPicker } from '@/components/ui/option-grid';
 import { ChoiceRow, RowGroup, SwitchRow } from '@/components/ui/rows';
+import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetRow } from '@/components/ui/sheet-row';
 import { Stepper } from '@/components/ui/stepper';
