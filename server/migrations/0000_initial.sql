@@ -302,4 +302,5 @@ CREATE INDEX "tasks_by_version" ON "tasks" USING btree ("user_id","version");-->
 CREATE INDEX "tasks_by_category" ON "tasks" USING btree ("category_id","user_id");--> statement-breakpoint
 CREATE INDEX "tasks_by_parent" ON "tasks" USING btree ("parent_id","user_id") WHERE "tasks"."parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "tasks_by_completion" ON "tasks" USING btree ("user_id","completed_at","due_date") WHERE "tasks"."deleted_at" is null and ("tasks"."completed_at" is not null or "tasks"."due_date" is not null);--> statement-breakpoint
-CREATE INDEX "tasks_in_trash" ON "tasks" USING btree ("deleted_at") WHERE "tasks"."deleted_at" is not null and "tasks"."removal" is distinct from 'erased';
+CREATE INDEX "tasks_in_trash" ON "tasks" USING btree ("deleted_at") WHERE "tasks"."deleted_at" is not null and "tasks"."removal" is distinct from 'erased';--> statement-breakpoint
+CREATE INDEX "tasks_with_id" ON "tasks" USING btree ("id");

@@ -106,6 +106,9 @@ export const tasks = pgTable('tasks', {
     sql`${table.deletedAt} is null and (${table.completedAt} is not null or ${table.dueDate} is not null)`,
   ),
   index('tasks_in_trash').on(table.deletedAt).where(sql`${table.deletedAt} is not null and ${table.removal} is distinct from 'erased'`),
+  // Keep this one last. While accounts look tiny every index costs the same and PostgreSQL takes the newest,
+  // so without it each foreign key check would go on reading a whole account through `tasks_by_version`.
+  index('tasks_with_id').on(table.id),
   check('tasks_title', sql`${table.removal} is not distinct from 'erased' or ${lengthWithin(table.title, 1, LIMITS.title)}`),
   check('tasks_notes', lengthWithin(table.notes, 0, LIMITS.notes)),
   check('tasks_status', isOneOf(table.status, STATUSES)),
