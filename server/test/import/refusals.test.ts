@@ -25,6 +25,7 @@ it.each([
   ['an empty file', () => '', 400, 'no tasks'],
   ['an empty project', () => todoistCsv([{ TYPE: 'section', CONTENT: 'Later' }]), 400, 'no tasks'],
   ['an empty TickTick account', () => tickTickCsv([]), 400, 'no tasks'],
+  ['a file that has lost a column', () => GOOD.replace('CONTENT', 'NAME'), 400, 'no “CONTENT” column'],
   ['another encoding', () => Buffer.from('TYPE,CONTENT\ntask,Café\n', 'latin1'), 400, 'UTF-8'],
   ['a file cut short', () => `${GOOD}task,"Thr`, 400, 'line 4'],
   ['a stray comma', () => 'Title\n\nTYPE,CONTENT\ntask,Milk, eggs\n', 400, 'Line 4 of'],

@@ -30,6 +30,8 @@ const SAVED_AGAIN = {
   'CRLF': file => file().replaceAll('\n', '\r\n'),
   'no empty cells at the ends of rows': file => file().replace(/,{2,}$/gm, ''),
   'TRUE and rounded numbers': file => file().replaceAll('true', 'TRUE').replaceAll('false', 'ЛОЖЬ').replaceAll('1099511627776', '1.09951E+12'),
+  'whole numbers as 2.0': file => file().replace(/(?<=,\d)(?=,)/g, '.0'),
+  'a row of totals': file => `${file()}Total,,,,,,,,,,,5\n`,
   'dates as 28.03.2027': withDates(({ year, month, day, hour, rest }) => `${day}.${month}.${year}${hour ? ` ${+hour}${rest}` : ''}`),
   'dates as 28/03/2027': withDates(({ year, month, day, hour, rest }) => `${day}/${month}/${year}${hour ? ` ${hour}${rest}` : ''}`),
   'dates as 3/28/27 4:00 PM': withDates(({ year, month, day, hour, rest }) => `${+month}/${+day}/${year.slice(2)}${hour ? ` ${hour % 12 || 12}${rest} ${hour < 12 ? 'AM' : 'PM'}` : ''}`),

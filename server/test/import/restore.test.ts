@@ -104,6 +104,13 @@ it('keeps derived ids working in the new account', async () => {
   expect(titled(user, 'Trashed with it')).toMatchObject({ deletedAt: null, categoryId: inboxId(user.id) });
 });
 
+it('still knows what was imported before the account was restored', async () => {
+  const file = tickTickCsv([{ Title: 'In the Inbox' }, { 'Title': 'In a list', 'List Name': 'Home' }]);
+  const { user: first } = await importInto(await world.signIn(), file);
+  const { user: second } = await restore(await world.signIn(), await exportOf(first));
+  expect((await importInto(second, file)).report).toMatchObject({ counts: NOTHING, alreadyImported: 2 });
+});
+
 it('sends the reminders that are still to come, and none for the past', async () => {
   const first = await world.signIn();
   await first.add('task', { title: 'Passed since', dueDate: '2027-03-10', dueTime: '15:00', nagMinutes: 15 });

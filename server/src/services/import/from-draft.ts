@@ -15,6 +15,7 @@ const INBOX_NAMES = ['', 'inbox', 'вхідні', 'входящие'];
 export async function fromDraft({ source, lists, tasks }: Draft, { userId, now, labels }: Reader): Promise<Incoming> {
   const records: Records = { category: [], task: [], tag: [], taskTag: [], habit: [], habitCheck: [] };
   const notices: Notice[] = [];
+  const inbox = inboxId(userId);
   const ids = new Map<DraftList | DraftTask, string>();
   const [countTask, countTag] = [counter(), counter()];
   // In the file's order, and before whatever is added from now on.
@@ -23,7 +24,7 @@ export async function fromDraft({ source, lists, tasks }: Draft, { userId, now, 
   function addList(list: DraftList): string {
     const whole = oneLine(list.name);
     if (INBOX_NAMES.includes(fold(whole)))
-      return inboxId(userId);
+      return inbox;
     const id = derivedId('import', source, fold(whole));
     const name = shortened(whole, LIMITS.categoryName);
     if (name !== whole)
@@ -39,7 +40,8 @@ export async function fromDraft({ source, lists, tasks }: Draft, { userId, now, 
   function addTask(task: DraftTask): void {
     const categoryId = ids.get((task.parent ?? task).list);
     const parentId = task.parent && ids.get(task.parent);
-    const content = `${parentId ?? categoryId}\n${oneLine(task.title)}\n${task.identity}`;
+    // Nothing of the user's goes into the id, so it still matches once the account is restored under another.
+    const content = `${parentId ?? (categoryId === inbox ? '' : categoryId)}\n${oneLine(task.title)}\n${task.identity}`;
     const id = derivedId('import', source, content, String(countTask(content)));
     ids.set(task, id);
 

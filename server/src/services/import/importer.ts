@@ -21,6 +21,8 @@ import { labelsIn, refusalIn } from './wording';
 /** Of the files that one process is receiving or has waiting. No user can take up all the room. */
 const BYTES_A_USER = (FILE_LIMITS.backupMegabytes + FILE_LIMITS.megabytes) * MEGABYTE;
 const BYTES_IN_ALL = 2 * BYTES_A_USER;
+/** Other requests get their turn between these. */
+const EDITS_A_TURN = 10_000;
 
 type ImportRequest = { userId: string; upload: Upload | undefined; preview: boolean };
 type HeldFile = { userId: string; bytes: number };
@@ -48,9 +50,12 @@ async function addRecords(writer: Writer, added: Records): Promise<void> {
   if (writer.set.taskCount + added.task.length > LIMITS.tasksPerAccount)
     throw new FileRefused('accountFull', { limit: LIMITS.tasksPerAccount, held: writer.set.taskCount, added: added.task.length });
   const updatedAt = writer.now.toISOString();
-  const [refused] = await writer.apply(Object.values(added).flat().map((edit): Change => ({ ...edit, updatedAt })));
-  if (refused)
-    throw new FileRefused('badValue', { place: `${refused[0].entity} ${refused[0].id} (${refused[1].message})` });
+  const edits = [added.category, added.task, added.tag, added.taskTag, added.habit, added.habitCheck].flat();
+  for (let start = 0; start < edits.length; start += EDITS_A_TURN) {
+    const [refused] = await writer.apply(edits.slice(start, start + EDITS_A_TURN).map((edit): Change => ({ ...edit, updatedAt })));
+    if (refused)
+      throw new FileRefused('badValue', { place: `${refused[0].entity} ${refused[0].id} (${refused[1].message})` });
+  }
 }
 
 /** A preview takes every step but saving, so it reports and refuses exactly what the import would. */

@@ -6,8 +6,11 @@ import { CsvError, parse } from 'csv-parse';
 import { checkLimit, FileRefused } from './refusal';
 import { textOf } from './upload';
 
-/** The columns by which each vendor's header is known. */
-const SIGNATURES = [['todoist', ['type', 'content']], ['ticktick', ['listname', 'title']]] as const;
+/** A header is known by the columns that it needs. With only its telltale one, it is known to have lost a column. */
+const FORMATS = [
+  { source: 'todoist', needed: ['TYPE', 'CONTENT'], telltale: 'DATE_LANG' },
+  { source: 'ticktick', needed: ['List Name', 'Title'], telltale: 'Is Check list' },
+] as const;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** TickTick puts a legend above the header, and people put titles there. */
 const HEADER_WITHIN = 8192;
@@ -15,16 +18,28 @@ const PIECE_BYTES = 65_536;
 
 /** Gives the trimmed cell of a column, which is named by its letters alone: `duedate` for "Due Date". */
 export type Row = (column: string) => string;
-export type Table = { source: typeof SIGNATURES[number][0]; name: string; rows: Row[] };
+export type Table = { source: typeof FORMATS[number]['source']; name: string; rows: Row[] };
 type Header = { source: Table['source']; start: number; delimiter: string; columns: string[] };
 
-function findHeader(text: string): Header | undefined {
+const lettersOf = (name: string): string => name.toLowerCase().replace(/[^a-z]/g, '');
+
+/** A whole number, also as a spreadsheet shows it: `2.0`, `1 440`, `−1`, `1,09951E+12`. A blank cell is 0. */
+export function numberIn(cell: string): number {
+  const signed = cell.replace('−', '-');
+  return Number(/^-?\d{1,3}(?:[\s,.]\d{3}){1,6}$/.test(signed) ? signed.replace(/[\s,.]/g, '') : signed.replace(',', '.'));
+}
+
+function findHeader(text: string, name: string): Header | undefined {
   for (const { 0: line, index: start } of text.slice(0, HEADER_WITHIN).matchAll(/[^\r\n]+/g)) {
     for (const delimiter of DELIMITERS) {
-      const columns = line.split(delimiter).map(cell => cell.toLowerCase().replace(/[^a-z]/g, ''));
-      const [source] = SIGNATURES.find(([, names]) => names.every(name => columns.includes(name))) ?? [];
-      if (source)
-        return { source, start, delimiter, columns };
+      const columns = line.split(delimiter).map(lettersOf);
+      const has = (column: string): boolean => columns.includes(lettersOf(column));
+      const format = FORMATS.find(({ needed, telltale }) => needed.every(has) || has(telltale));
+      const column = format?.needed.find(each => !has(each));
+      if (column)
+        throw new FileRefused('missingColumn', { name, column });
+      if (format)
+        return { source: format.source, start, delimiter, columns };
     }
   }
 }
@@ -38,7 +53,7 @@ async function* inPieces(bytes: Buffer): AsyncGenerator<Buffer> {
 /** Reads a Todoist or TickTick CSV, or gives null for any other file. `seen` counts across the files of an archive. */
 export async function readTable(file: NamedFile, seen: { records: number; tasks: number }): Promise<Table | null> {
   const text = textOf(file).replace(/\r\n?/g, '\n').replaceAll('\0', '');
-  const header = findHeader(text);
+  const header = findHeader(text, file.name);
   if (!header)
     return null;
   const { source, start, delimiter, columns } = header;

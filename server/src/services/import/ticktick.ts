@@ -8,11 +8,13 @@ import { DAY_MS } from '@pora/core/time/days';
 import { inTurns, remembered } from './bulk';
 import { draftTask } from './draft';
 import { checkLimit } from './refusal';
+import { numberIn } from './table';
 import { dateOf, isYes, setSchedule } from './ticktick-schedule';
 import { dateReader, knownZone } from './written-dates';
 
-const PRIORITIES = new Map<string, Priority>([['5', 1], ['3', 2], ['1', 3], ['0', 0], ['', 0]]);
-const STATUSES = new Map<string, Status>([['0', 'todo'], ['', 'todo'], ['1', 'done'], ['2', 'done'], ['-1', 'done']]);
+const PRIORITIES = new Map<number, Priority>([[5, 1], [3, 2], [1, 3], [0, 0]]);
+const ABANDONED = -1;
+const STATUSES = new Map<number, Status>([[0, 'todo'], [1, 'done'], [2, 'done'], [ABANDONED, 'done']]);
 const CHECKLIST_ITEM = /([▫▪])\uFE0F?([^▫▪\n]*)\n?/g;
 
 /** A blank zone means the file's commonest, or failing that the user's. */
@@ -35,22 +37,21 @@ function listsOf(rows: Row[]): { list: DraftList; rows: Row[] }[] {
   });
 }
 
-/** A spreadsheet may have turned these long numbers into `-1,09951E+12`. */
 function inListOrder(rows: Row[]): Row[] {
   return rows
-    .map(row => ({ row, order: Number(row('order').replace(',', '.')) || 0 }))
+    .map(row => ({ row, order: numberIn(row('order')) || 0 }))
     .sort((a, b) => a.order - b.order)
     .map(({ row }) => row);
 }
 
 function readTask(row: Row, list: DraftList, context: TickTickContext): DraftTask {
-  const fields = { priority: PRIORITIES.get(row('priority')), status: STATUSES.get(row('status')) };
+  const fields = { priority: PRIORITIES.get(numberIn(row('priority'))), status: STATUSES.get(numberIn(row('status'))) };
   const task = draftTask(list, row('title'), { notes: [row('content')], tags: row('tags').split(','), fields });
   for (const name of ['priority', 'status'] as const) {
     if (fields[name] === undefined)
       task.remarks.push({ notice: 'value_unread', kept: [name, row(name)] });
   }
-  if (row('status') === '-1')
+  if (numberIn(row('status')) === ABANDONED)
     task.remarks.push({ notice: 'abandoned', kept: ['status', context.labels.abandoned] });
   if (row('columnname') && !row('parentid'))
     task.remarks.push({ notice: 'sections', kept: ['section', row('columnname')] });
@@ -80,7 +81,8 @@ function takeItems(parent: DraftTask, add: (item: DraftTask) => void): void {
   }));
 }
 
-export async function readTickTick(rows: Row[], reader: Reader): Promise<Draft> {
+export async function readTickTick(allRows: Row[], reader: Reader): Promise<Draft> {
+  const rows = allRows.filter(row => row('listname') || row('title') || row('content'));
   const dates = rows.flatMap(row => ['startdate', 'duedate', 'createdtime', 'completedtime'].map(row));
   const context = { ...reader, readDate: dateReader(dates, reader), zoneOf: zoneFinder(rows, reader.timeZone) };
   const lists = listsOf(rows);
@@ -92,7 +94,9 @@ export async function readTickTick(rows: Row[], reader: Reader): Promise<Draft> 
     add(task);
     if (isYes(row('ischecklist')) || row('kind').toUpperCase() === 'CHECKLIST')
       takeItems(task, add);
-    return { task, id: row('taskid'), parentId: row('parentid') };
+    // Ids may be too long for a number, and some programs write a column with gaps as `2.0`.
+    const [id, parentId] = ['taskid', 'parentid'].map(column => row(column).replace(/[.,]0+$/, ''));
+    return { task, id, parentId };
   });
 
   const byId = new Map(read.map(({ id, task }) => [id, task]));

@@ -11,11 +11,12 @@ import { z } from 'zod';
 import { counter, inTurns, remembered } from './bulk';
 import { draftTask, keepReminder } from './draft';
 import { shortened } from './fit';
+import { numberIn } from './table';
 import { todoistDateReader } from './todoist-dates';
 import { knownZone } from './written-dates';
 
 const LABEL = /(?:^|\s)@(\S+)/g;
-const PRIORITIES = new Map<string, Priority>([['1', 1], ['2', 2], ['3', 3], ['4', 0], ['', 0]]);
+const PRIORITIES = new Map<number, Priority>([[1, 1], [2, 2], [3, 3], [4, 0], [0, 0]]);
 const attachmentSchema = z.object({ file_name: z.string(), title: z.string(), file_url: z.string(), url: z.string() }).partial();
 
 type Context = Reader & { readDate: TodoistDateReader; readZone: (name: string) => string | null };
@@ -44,7 +45,7 @@ function setDeadline(task: DraftTask, row: Row, context: Context): void {
 
 function readTask(row: Row, list: DraftList, context: Context): DraftTask {
   const content = row('content').replace(/^\* /, '');
-  const priority = PRIORITIES.get(row('priority'));
+  const priority = PRIORITIES.get(numberIn(row('priority')));
   const task = draftTask(list, content.replace(LABEL, '').trim() || content, {
     identity: row('date'),
     notes: [row('description')],
@@ -92,7 +93,7 @@ function reminderOffset({ dueDate, dueTime = null }: DraftTask['fields'], row: R
   const at = context.readDate(row('reminderdate'));
   if (at && at.repeatRule === null && row('remindertype').toLowerCase() !== 'relative')
     return (fireTime({ dueDate, dueTime }, 0, context.timeZone).getTime() - fireTime(at, 0, context.timeZone).getTime()) / MINUTE_MS;
-  return Number(row('reminderoffset') || Number.NaN);
+  return row('reminderoffset') ? numberIn(row('reminderoffset')) : Number.NaN;
 }
 
 function addReminder(task: DraftTask, row: Row, context: Context): void {
@@ -117,7 +118,7 @@ async function readProject(rows: Row[], list: DraftList, context: Context): Prom
 
   function addTask(row: Row): void {
     const task = readTask(row, list, context);
-    const indent = Number(row('indent')) || 1;
+    const indent = numberIn(row('indent')) || 1;
     ancestors.length = ancestors.findLastIndex(above => above.indent < indent) + 1;
     task.parent = ancestors.at(-1)?.task ?? null;
     if (section && !task.parent)
@@ -142,7 +143,7 @@ async function readProject(rows: Row[], list: DraftList, context: Context): Prom
     else if (type === 'reminder') {
       addReminder(taskAbove(), row, context);
     }
-    else if (type !== 'meta') {
+    else if (type !== 'meta' && (row('content') || row('description'))) {
       taskAbove().remarks.push({ notice: 'row_unread', kept: ['row', ['type', 'content', 'description', 'date'].map(row).filter(Boolean).join(', ')] });
     }
   });
