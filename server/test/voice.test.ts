@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { expect, it } from 'vitest';
 import { refusal } from './refusal';
 import { recording, useAssistant } from './use-assistant';
@@ -24,6 +26,15 @@ it('refuses oversized, empty and missing audio without passing it on', async () 
   expect(await send({ file: 'text' })).toMatchObject(refusal(400, 'invalid_request'));
   expect(assistant.transcriptionRequests).toEqual([]);
   expect((await send(recording(new Uint8Array(2 ** 21)))).status).toBe(200);
+});
+
+it('refuses oversized audio before its upload has ended', async () => {
+  const { token } = await world.signIn();
+  const upload = request(`${world.url}/transcribe`, { method: 'POST', headers: { 'Authorization': `Bearer ${token}`, 'Content-Type': 'multipart/form-data; boundary=edge' } });
+  upload.write(`--edge\r\nContent-Disposition: form-data; name="file"; filename="voice.m4a"\r\n\r\n${'a'.repeat(3 * 2 ** 20)}`);
+  const [{ statusCode }] = await once(upload, 'response');
+  upload.destroy();
+  expect(statusCode).toBe(413);
 });
 
 it.each(['', ' [BLANK_AUDIO]\n', '…'])('says that nothing was heard in %j', async (transcript) => {

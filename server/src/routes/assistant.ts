@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { Deps } from '../services/deps';
 import type { Api } from './api';
+import { once } from 'node:events';
 import { idSchema } from '@pora/core/model/schemas';
 import { z } from 'zod';
 import { Refusal } from '../lib/errors';
@@ -9,14 +10,19 @@ import { proposeSteps, summarize } from '../services/assistant/ask-ai';
 import { AUDIO_BYTES, audioTooLarge, transcribe } from '../services/assistant/transcribe';
 import { smallCalls } from './small-calls';
 
+function refuseUpload(): never {
+  throw new Refusal(400, 'invalid_request', 'file: Send the recording as multipart form data');
+}
+
 async function readAudio(request: FastifyRequest): Promise<File | undefined> {
-  try {
-    const part = await request.file({ limits: { fileSize: AUDIO_BYTES } });
-    return part && new File([new Uint8Array(await part.toBuffer())], part.filename, { type: part.mimetype });
-  }
-  catch (error) {
-    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError ? audioTooLarge() : new Refusal(400, 'invalid_request', 'file: Send the recording as multipart form data');
-  }
+  const part = await request.file({ limits: { fileSize: AUDIO_BYTES }, throwFileSizeLimit: false }).catch(refuseUpload);
+  if (!part)
+    return undefined;
+  // Refused as soon as it passes the limit, and not only once the rest has arrived.
+  const bytes = await Promise.race([part.toBuffer(), once(part.file, 'limit')]).catch(refuseUpload);
+  if (part.file.truncated)
+    throw audioTooLarge();
+  return new File([new Uint8Array(bytes)], part.filename, { type: part.mimetype });
 }
 
 export function assistantRoutes(api: Api, deps: Deps): void {
