@@ -45,6 +45,13 @@ it('signs out another device, but never someone else’s', async () => {
   expect(await phone.call('DELETE /devices/laptop')).toMatchObject(refusal(400, 'invalid_request'));
 });
 
+it('limits token refreshes for each user apart', async () => {
+  const user = await world.signIn();
+  const replies = await Promise.all(Array.from({ length: 31 }, () => user.call('POST /auth/refresh')));
+  expect(replies.filter(reply => reply.status !== 200)).toMatchObject([refusal(429, 'too_many_requests')]);
+  expect((await (await world.signIn()).call('POST /auth/refresh')).status).toBe(200);
+});
+
 it('leaves nothing of a deleted user in any table, and everything of another', async () => {
   const [user, neighbour] = [await world.signIn(), await world.signIn()];
   for (const each of [user, neighbour])
@@ -101,4 +108,10 @@ it('wakes and signs out the other devices, and signing in again starts a new, em
   const again = await world.signIn({ chat: phone.chat });
   expect(again.id).not.toBe(phone.id);
   expect([...again.planner.task.values(), ...again.planner.category.values()]).toMatchObject([{ isInbox: true }]);
+});
+
+it('has an index behind every foreign key, so that deleting an account never scans a table for each row', async () => {
+  expect(await world.query(`
+    select conname from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace and not exists (
+      select from pg_index where indrelid = conrelid and (indkey::int2[])[0:cardinality(conkey) - 1] @> conkey)`)).toEqual([]);
 });

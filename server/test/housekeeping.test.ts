@@ -61,7 +61,7 @@ it('empties a trash larger than one batch when the server starts', async () => {
 });
 
 it('drops expired codes, tokens, sessions and request counts, and keeps the live ones', async () => {
-  await world.query('truncate users, login_codes cascade');
+  await world.query('delete from users');
   const kept = await world.signIn();
   await world.signIn();
   world.clock.advance(6 * DAY_MS);

@@ -36,7 +36,7 @@ it('mails a link that signs in, without the secret, and keeps the address nowher
 });
 
 it.each([
-  ['uk', 'Вхід у Pora', 'на iPhone'],
+  ['uk', 'Вхід до Pora', 'на iPhone'],
   ['ru', 'Вход в Pora', 'действует 10 минут'],
 ])('writes in %s', async (language, subject, words) => {
   await askByMail(`${language}@example.com`, { language, device: 'iphone' });

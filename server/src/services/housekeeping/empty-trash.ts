@@ -2,7 +2,6 @@ import type { SQL } from 'drizzle-orm';
 import type { Deps } from '../deps';
 import { LIMITS } from '@pora/core/model/limits';
 import { eraseTask } from '@pora/core/tasks/edit';
-import { removeTag } from '@pora/core/tasks/tags';
 import { DAY_MS } from '@pora/core/time/days';
 import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { tasks } from '../../db/schema/planner';
@@ -22,13 +21,9 @@ function isExpired(now: Date): SQL | undefined {
 
 /** Returns how many tasks it erased. They are chosen under the lock, so a restore or another process may come first. */
 function eraseBatch(deps: Deps, userId: string): Promise<number> {
-  return writePlanner(deps, userId, async ({ tx, now, load, commit }) => {
+  return writePlanner(deps, userId, async ({ tx, now, commit }) => {
     const expired = await tx.select({ id: tasks.id }).from(tasks).where(and(eq(tasks.userId, userId), isExpired(now))).limit(BATCH);
     await commit(expired.flatMap(({ id }) => eraseTask(id, now)));
-
-    const erased = [...(await load()).task.values()].filter(task => task.removal === 'erased');
-    const planner = await load({ tagsOfTasks: erased.map(task => task.id) });
-    await commit([...planner.taskTag.values()].flatMap(link => removeTag(planner, link, now)));
     return expired.length;
   });
 }
