@@ -1,8 +1,10 @@
 import type { Priority } from '../model/records';
+import type { WallClock } from '../time/zone';
 import type { Facts, Piece } from './grammar/facts';
 import type { Taken } from './title';
 import type { QuickAddOptions, QuickAddResult } from './types';
 import { toTagName } from '../tasks/tags';
+import { MINUTE_MS } from '../time/days';
 import { wallClock } from '../time/zone';
 import { factsOf, repeats } from './grammar/facts';
 import { Reader } from './grammar/reader';
@@ -16,6 +18,16 @@ export type { Match, QuickAddOptions, QuickAddResult, TextRange } from './types'
 
 const UNSCHEDULED = { dueDate: null, dueTime: null, repeatRule: null };
 
+let lastRead: { minute: number; timeZone: string; clock: WallClock } | undefined;
+
+/** Every keystroke parses again, and asking for a zone's offset is slow, above all on phones. */
+function clockAt(now: Date, timeZone: string): WallClock {
+  const minute = Math.floor(now.getTime() / MINUTE_MS);
+  if (lastRead?.minute !== minute || lastRead.timeZone !== timeZone)
+    lastRead = { minute, timeZone, clock: wallClock(now, timeZone) };
+  return lastRead.clock;
+}
+
 function takePhrase(phrase: Piece[], all: Facts, taken: Taken): void {
   phrase.forEach(({ facts, from, to }, index) => {
     const isRepeat = repeats(facts) || facts.fromDone || facts.lasting || (facts.end && endsRepeat(all));
@@ -26,7 +38,7 @@ function takePhrase(phrase: Piece[], all: Facts, taken: Taken): void {
 /** Reads a task's title, tags, priority, deadline and repeat from a line in English, Ukrainian or Russian. */
 export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddResult {
   const { now, timeZone, literal = [] } = options;
-  const clock = wallClock(now, timeZone);
+  const clock = clockAt(now, timeZone);
   const language = guessLanguage(text, options.language);
   const dateOrder = options.dateOrder ?? (options.language === 'en' ? 'mdy' : 'dmy');
   const tokens = tokenize(text, language, literal);

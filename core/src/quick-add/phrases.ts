@@ -1,3 +1,4 @@
+import type { Day } from '../model/records';
 import type { Facts, Piece } from './grammar/facts';
 import type { Reader } from './grammar/reader';
 import { plusMonths } from '../time/days';
@@ -8,6 +9,7 @@ import { DASHES } from './grammar/reader';
 import { repeat } from './grammar/repeats';
 import { momentAhead } from './grammar/spans';
 import { endOfDay, partOfDay, time } from './grammar/times';
+import { isGrammar } from './lexicon';
 import { means } from './tokens';
 
 /** Pieces that stand side by side, such as "every Friday", "at 5" and "until June". */
@@ -23,7 +25,7 @@ const RULES = [repeat, time, day, momentAhead, partOfDay, endOfDay].map(rule => 
 function readPiece(reader: Reader): Piece | undefined {
   const from = reader.at;
   const token = reader.peek();
-  const found = token?.opens && (token.kind === 'digits' || token.entries.length > 0) ? reader.best(RULES) : undefined;
+  const found = token?.opens && (token.kind === 'digits' || token.entries.some(isGrammar)) ? reader.best(RULES) : undefined;
   return found && { ...found, from, to: reader.at };
 }
 
@@ -66,6 +68,9 @@ function rank({ tokens }: Reader, phrase: Phrase): number {
   return phrase.some(({ from, lead }) => from === 0 || lead === 'by' || lead === 'until' || means(tokens[from], 'nearDay', 'partOfToday', 'in')) ? 2 : 1;
 }
 
+/** A date over a year ago describes something, such as a receipt or a birth. */
+const isLongPast = (named: Day, today: Day): boolean => named < today && plusMonths(named, 12) < today;
+
 /** The phrases that together give the line's deadline and repeat. Any that would contradict them stay in the title. */
 export function findPhrases(reader: Reader): Phrase[] {
   const candidates = readPhrases(reader)
@@ -79,8 +84,7 @@ export function findPhrases(reader: Reader): Phrase[] {
   for (const { phrase } of candidates) {
     const facts = factsOf(phrase);
     const isWholeLine = phrase[0]?.from === 0 && phrase.at(-1)?.to === reader.tokens.length;
-    // A date long past describes something, such as a receipt or a birth.
-    if (clash(known, facts) || (facts.day && !isWholeLine && facts.day.day < plusMonths(reader.setting.today, -12)))
+    if (clash(known, facts) || (facts.day && !isWholeLine && isLongPast(facts.day.day, reader.setting.today)))
       continue;
     Object.assign(known, facts);
     chosen.push(phrase);

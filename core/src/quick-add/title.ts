@@ -10,7 +10,10 @@ export type Taken = (Match['kind'] | undefined)[];
 /** "Remind me to", also around a deadline: "Please remind me tomorrow to". */
 function takeLeadIn(reader: Reader, taken: Taken): void {
   function skipAsides(): void {
-    while (taken[reader.at] ? ++reader.at : reader.sign(',') || reader.take('please'));
+    do {
+      while (taken[reader.at])
+        reader.at++;
+    } while (reader.sign(',') || reader.take('please'));
   }
   reader.at = 0;
   skipAsides();

@@ -1,10 +1,10 @@
 import type { Language } from '../model/records';
-import type { Entry } from './lexicon';
+import type { Meanings } from './lexicon';
 import type { Sense } from './lexicon/senses';
 import type { TextRange } from './types';
-import { keyOf, lookUp, PREFIX } from './lexicon';
+import { keyOf, lookUp, NO_MEANINGS, PREFIX } from './lexicon';
 
-export type Token = TextRange & {
+export type Token = TextRange & Meanings & {
   /** A literal is quoted, part of an idiom, or ruled out by the user. */
   kind: 'word' | 'digits' | 'sign' | 'tag' | 'priority' | 'literal';
   text: string;
@@ -14,8 +14,6 @@ export type Token = TextRange & {
   /** Whether a match may begin or end here, which it may not inside a link, a file name or a phone number. */
   opens: boolean;
   closes: boolean;
-  /** The lexicon's entries that begin here, longest first. */
-  entries: readonly Entry[];
 };
 
 const TAG = /#[^\s#.,;:!?()[\]{}"«»“”…]+(?:\.[a-z\d]+)*/;
@@ -26,7 +24,6 @@ const TOKEN = new RegExp(`(${TAG.source})|(![1-3](?!\\d))|(${DIGITS.source})|(?<
 /** An issue's number or a colour. */
 const NOT_A_TAG = /^#(?:[\d\-+*/=_'<>@$%&]+|(?=.*\d)[\da-f]{6})$/i;
 const QUOTED = /«[^«»]*»|„[^„“”]*[“”]|“[^“”]*”|(?<![^\s(])(?:"[^"]*"|`[^`]*`|['‘][^'‘’]*['’](?![^\s.,;:!?)]))/g;
-const NO_ENTRIES: readonly Entry[] = [];
 /** Signs that part words even with no space beside them. `t` stands inside an ISO timestamp. */
 const PARTING = ',;—\nt';
 
@@ -35,7 +32,7 @@ export function isSign(token: Token | undefined, signs: string): boolean {
 }
 
 export function means(token: Token | undefined, ...senses: Sense[]): boolean {
-  return token !== undefined && token.entries.some(entry => senses.includes(entry.sense));
+  return token !== undefined && senses.some(sense => token.senses.has(sense));
 }
 
 export const isNumeral = (token: Token | undefined): boolean => token?.kind === 'digits' || means(token, 'number');
@@ -50,7 +47,7 @@ export function isCapitalised(token: Token | undefined): boolean {
   return token?.kind === 'word' && token.text.length > 1 && hasCapitals(token.text.charAt(0)) && !hasCapitals(token.text.slice(1));
 }
 
-function kindOf([text, tag, priority, digits, word]: RegExpExecArray): Token['kind'] {
+function kindOf({ 0: text, 1: tag, 2: priority, 3: digits, 4: word }: RegExpExecArray): Token['kind'] {
   if (tag)
     return NOT_A_TAG.test(text) ? 'word' : 'tag';
   if (priority)
@@ -62,7 +59,7 @@ function kindOf([text, tag, priority, digits, word]: RegExpExecArray): Token['ki
 function splitPrefix(token: Token): Token[] {
   const prefix = PREFIX.exec(token.key)?.[0];
   const key = token.key.slice(prefix?.length);
-  if (!prefix || lookUp(token.key) || !lookUp(key))
+  if (!prefix || lookUp([token]) !== NO_MEANINGS || lookUp([{ key }]) === NO_MEANINGS)
     return [token];
   const middle = token.start + prefix.length;
   return [
@@ -73,14 +70,15 @@ function splitPrefix(token: Token): Token[] {
 
 function split(line: string): Token[] {
   const tokens: Token[] = [];
-  for (const found of line.matchAll(TOKEN)) {
+  const { entries, senses } = NO_MEANINGS;
+  for (let found = TOKEN.exec(line); found; found = TOKEN.exec(line)) {
     const { 0: text, index: start } = found;
     const previous = tokens.at(-1);
     const glued = previous?.end === start;
     const kind = kindOf(found);
     const opens = !glued || previous.kind === 'tag' || isSign(previous, PARTING) || (isSign(previous, '([') && previous.opens);
     const key = kind === 'digits' ? text : keyOf(text);
-    const token = { kind, text, key, start, end: start + text.length, glued, opens, closes: true, entries: NO_ENTRIES };
+    const token = { kind, text, key, start, end: start + text.length, glued, opens, closes: true, entries, senses };
     tokens.push(...splitPrefix(kind === 'tag' && !opens ? { ...token, kind: 'word' } : token));
   }
   tokens.reduceRight<Token | undefined>((next, token) => {
@@ -99,23 +97,24 @@ function makeLiteral(token: Token): void {
 
 export function tokenize(line: string, language: Language, literal: readonly TextRange[]): Token[] {
   const tokens = split(line);
-  const isLiteral = new Uint8Array(line.length);
-  for (const { start, end } of literal)
-    isLiteral.fill(1, start, end);
-  for (const { 0: quoted, index } of line.matchAll(QUOTED))
-    isLiteral.fill(1, index, index + quoted.length);
-  if (isLiteral.includes(1))
+  if (literal.length > 0 || line.search(QUOTED) >= 0) {
+    const isLiteral = new Uint8Array(line.length);
+    for (const { start, end } of literal)
+      isLiteral.fill(1, start, end);
+    for (const { 0: quoted, index } of line.matchAll(QUOTED))
+      isLiteral.fill(1, index, index + quoted.length);
     tokens.filter(({ start, end }) => isLiteral.subarray(start, end).includes(1)).forEach(makeLiteral);
+  }
 
   tokens.forEach((token, at) => {
-    const entries = lookUp(token.key)
-      ?.filter(entry => entry.keys.every((key, offset) => tokens[at + offset]?.key === key))
-      .sort((a, b) => b.keys.length - a.keys.length || Number(b.language === language) - Number(a.language === language));
-    const idiom = entries?.find(entry => entry.sense === 'idiom');
-    if (idiom)
+    const { entries, senses } = lookUp(tokens, at);
+    const idiom = senses.has('idiom') && entries.find(entry => entry.sense === 'idiom');
+    if (idiom) {
       tokens.slice(at, at + idiom.keys.length).forEach(makeLiteral);
-    else
-      token.entries = entries ?? NO_ENTRIES;
+      return;
+    }
+    token.entries = entries;
+    token.senses = senses;
   });
   return tokens;
 }

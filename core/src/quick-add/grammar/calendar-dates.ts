@@ -4,6 +4,7 @@ import type { Month, PlaceInMonth } from './months';
 import type { Reader } from './reader';
 import { plusDays, weekdayOf } from '../../time/days';
 import { GENITIVE, NOT_GENITIVE } from '../lexicon';
+import { isNumeral } from '../tokens';
 import { isFirm, LIKELY, NEVER, repeats, SURE, WEAK } from './facts';
 import { anyMonth, dayIn, monthOfYear, namedMonth, relativeMonth, yearAfterDate } from './months';
 import { cardinal, ordinal, within } from './numbers';
@@ -46,9 +47,9 @@ function found(reader: Reader, { month, on }: { month: Month; on: PlaceInMonth }
 
 /** "March 15", "Mar. 15th, 2027", "March the twelfth". */
 function monthThenDate(reader: Reader, lead?: Lead): FoundDay | undefined {
-  const certainty = certaintyOfMonth(reader, lead);
+  const certainty = reader.sees('leadingMonth') && certaintyOfMonth(reader, lead);
   const month = reader.value('leadingMonth');
-  if (!month)
+  if (!month || !certainty)
     return undefined;
   reader.gluedSign('-');
   reader.take('article');
@@ -60,6 +61,33 @@ function monthThenDate(reader: Reader, lead?: Lead): FoundDay | undefined {
   return found(reader, { month: monthOfYear(reader, month, yearAfterDate(reader)), on }, isSpelled && !isFirm(lead) ? LIKELY : certainty);
 }
 
+/** How a day of the month is written: "the 15th", "15", "п’ятнадцятого", "15 числа". */
+type Spelling = { on: number } & Record<'hasArticle' | 'inDigits' | 'isOrdinal' | 'isGenitive' | 'hasDateWord', boolean>;
+
+function withMonth(reader: Reader, { on, hasArticle, inDigits, isOrdinal, isGenitive, hasDateWord }: Spelling, lead?: Lead): FoundDay | undefined {
+  const hasOf = reader.take('of', entry => !entry.doubtful) !== undefined;
+  reader.gluedSign('-/');
+  const certainty = certaintyOfMonth(reader, lead);
+  // In "room 5 March 12" the month belongs to the number after it.
+  if (!isOrdinal && reader.ahead(() => monthThenDate(reader) && reader.atBoundary()))
+    return undefined;
+  // Not "chapter 5 next month" or "first month".
+  const canBeRelative = hasDateWord || (isOrdinal && (hasOf || (reader.sees('which') && (inDigits || hasArticle || isGenitive))));
+  const month = (isOrdinal || inDigits ? reader.attempt(namedMonth) : undefined) ?? (canBeRelative ? relativeMonth(reader) : undefined);
+  return month && found(reader, { month, on }, certainty);
+}
+
+function certaintyWithoutMonth(reader: Reader, { on, hasArticle, inDigits, isOrdinal, isGenitive, hasDateWord }: Spelling, lead?: Lead): Certainty {
+  // "До 20-го звіт": a genitive describes only another genitive, as in "до 20-го поверху".
+  if (hasDateWord || (isGenitive && inDigits && NOT_GENITIVE.test(reader.peek()?.key ?? '')))
+    return SURE;
+  if (!isOrdinal)
+    return (lead === 'on' || hasArticle) && inDigits && besideRepeat(reader) ? WEAK : NEVER;
+  if (isFirm(lead) || ((inDigits || on > 3) && (hasArticle || isGenitive || lead === 'for')))
+    return LIKELY;
+  return inDigits || ((hasArticle || isGenitive) && besideRepeat(reader)) ? WEAK : NEVER;
+}
+
 /** "15 March", "the 20th of next month", "п’ятнадцятого березня", and with no month "the 15th" and "15 числа". */
 function dateThenMonth(reader: Reader, lead?: Lead): FoundDay | undefined {
   const hasArticle = reader.take('article') !== undefined;
@@ -68,34 +96,13 @@ function dateThenMonth(reader: Reader, lead?: Lead): FoundDay | undefined {
   const on = dateNumber(reader);
   if (!on)
     return undefined;
-  const isGenitive = GENITIVE.test(reader.peek(-1)?.key ?? '') && isOrdinal;
+  const isGenitive = isOrdinal && GENITIVE.test(reader.peek(-1)?.key ?? '');
   skipRangeEnd(reader, on, lead === 'from');
-  const hasDateWord = reader.take('dateWord') !== undefined;
-  const withMonth = reader.attempt(() => {
-    const hasOf = reader.take('of', entry => !entry.doubtful) !== undefined;
-    reader.gluedSign('-/');
-    const certainty = certaintyOfMonth(reader, lead);
-    // In "room 5 March 12" the month belongs to the number after it.
-    if (!isOrdinal && reader.ahead(() => monthThenDate(reader) && reader.atBoundary()))
-      return undefined;
-    const canBeRelative = hasDateWord || (isOrdinal && (hasOf || (reader.sees('which') && (inDigits || hasArticle || isGenitive))));
-    const month = (isOrdinal || inDigits ? reader.attempt(namedMonth) : undefined) ?? (canBeRelative ? relativeMonth(reader) : undefined);
-    return month && found(reader, { month, on }, certainty);
+  const spelling = { on, hasArticle, inDigits, isOrdinal, isGenitive, hasDateWord: reader.take('dateWord') !== undefined };
+  return reader.attempt(() => withMonth(reader, spelling, lead)) ?? reader.attempt(() => {
+    const certainty = certaintyWithoutMonth(reader, spelling, lead);
+    return certainty !== NEVER && found(reader, { month: anyMonth(reader), on }, certainty);
   });
-
-  function certaintyAlone(date: number): Certainty | undefined {
-    // "До 20-го звіт": a genitive describes only another genitive, as in "до 20-го поверху".
-    const next = reader.peek();
-    if (hasDateWord || (isGenitive && inDigits && next?.kind === 'word' && NOT_GENITIVE.test(next.key)))
-      return SURE;
-    if (!isOrdinal)
-      return (lead === 'on' || hasArticle) && inDigits && besideRepeat(reader) ? WEAK : undefined;
-    if (isFirm(lead) || ((inDigits || date > 3) && (hasArticle || isGenitive || lead === 'for')))
-      return LIKELY;
-    return inDigits || ((hasArticle || isGenitive) && besideRepeat(reader)) ? WEAK : undefined;
-  }
-  const certainty = withMonth ? undefined : certaintyAlone(on);
-  return certainty ? found(reader, { month: anyMonth(reader), on }, certainty) : withMonth;
 }
 
 function monthAfterPlace(reader: Reader): Month | undefined {
@@ -144,5 +151,6 @@ function workdayOfMonth(reader: Reader): FoundDay | undefined {
 const FORMS = [numericDate, monthThenDate, dateThenMonth, placeThenMonth, workdayOfMonth];
 
 export function calendarDate(reader: Reader, lead?: Lead): FoundDay | undefined {
-  return reader.best(FORMS.map(form => () => form(reader, lead)));
+  const canStart = isNumeral(reader.peek()) || reader.sees('leadingMonth', 'article', 'ordinal', 'last', 'edge', 'inPeriod');
+  return canStart ? reader.best(FORMS, lead) : undefined;
 }

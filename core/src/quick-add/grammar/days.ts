@@ -11,7 +11,7 @@ import { relativeDay } from './relative-days';
 const LEADS = ['until', 'by', 'on', 'from', 'for'] as const;
 
 function oneDay(reader: Reader, lead?: Lead): FoundDay | undefined {
-  return reader.best([() => calendarDate(reader, lead), () => relativeDay(reader, lead)]);
+  return reader.best([calendarDate, relativeDay], lead);
 }
 
 /** One day said in two ways: "Fri, 12 Mar", "Monday the 15th", "завтра, 11 березня", "15 марта (пн)". */
@@ -68,6 +68,8 @@ function dayAfter(reader: Reader, lead?: Lead): Finding | undefined {
   return { facts: { [lead === 'until' ? 'end' : standsForWeek ? 'week' : 'day']: named }, certainty, lead };
 }
 
+const AFTER_EACH_LEAD = [...LEADS.map(lead => (reader: Reader) => dayAfter(reader, lead)), dayAfter];
+
 export function day(reader: Reader): Finding | undefined {
-  return reader.best([...LEADS.map(lead => () => dayAfter(reader, lead)), dayAfter]);
+  return reader.best(AFTER_EACH_LEAD);
 }

@@ -38,12 +38,12 @@ function isOtherNumber(reader: Reader, digits: string, lead?: Lead): boolean {
   if (digits.includes('.'))
     return reader.follows('label') || reader.follows('product', reader.followsEnglish() ? 1 : 2);
   const isAddress = reader.follows('street', 4) || (isCapitalised(reader.peek(-1)) && means(reader.peek(-2), 'toward'));
-  return reader.follows('label') || (isAddress && !lead) || (FRACTION.test(digits) && reader.follows('arithmetic', 6));
+  return reader.follows('label') || (isAddress && !lead) || ((!lead || FRACTION.test(digits)) && reader.follows('arithmetic', 6));
 }
 
 export function numericDate(reader: Reader, lead?: Lead): FoundDay | undefined {
   const token = reader.peek();
-  if (token?.kind !== 'digits')
+  if (token?.kind !== 'digits' || !/[-./]/.test(token.key))
     return undefined;
   const [, isoYear, , isoMonth = '', isoDate = ''] = reader.digits(YEAR_FIRST) ?? [];
   if (isoYear) {

@@ -1,6 +1,6 @@
 import type { DateOrder, Day, Language } from '../../model/records';
 import type { Entry } from '../lexicon';
-import type { Sense, ValueOf } from '../lexicon/senses';
+import type { Lead, Sense, ValueOf } from '../lexicon/senses';
 import type { Token } from '../tokens';
 import type { Certainty, Facts } from './facts';
 import { INFINITIVE } from '../lexicon';
@@ -8,9 +8,10 @@ import { isNumeral, isSign, means } from '../tokens';
 
 type Setting = { now: Date; timeZone: string; today: Day; dateOrder: DateOrder; language: Language };
 /** A rule moves the reader past what it reads. One that fails may leave it anywhere: `attempt` puts it back. */
-type Rule<T> = (reader: Reader) => T | undefined | false;
+type Rule<T> = (reader: Reader, lead?: Lead) => T | undefined | false;
 
 export const DASHES = '-–—';
+const LONGEST_PIECE = 12;
 
 /** A position in a line's tokens. */
 export class Reader {
@@ -21,17 +22,33 @@ export class Reader {
   constructor(readonly tokens: readonly Token[], readonly setting: Setting) {}
 
   peek(offset = 0): Token | undefined {
-    return this.tokens[this.at + offset];
+    const at = this.at + offset;
+    // Reading outside an array puts engines on a slow path, and this is the hottest line.
+    return at >= 0 && at < this.tokens.length ? this.tokens[at] : undefined;
   }
 
   sees(...senses: Sense[]): boolean {
     return means(this.peek(), ...senses);
   }
 
+  /** Whether this sense comes before the next unknown word. It lets a rule give up early. */
+  nears(...senses: Sense[]): boolean {
+    for (let offset = 0, known = 0; offset <= Math.min(known, LONGEST_PIECE); offset++) {
+      const token = this.peek(offset);
+      if (!token || means(token, ...senses))
+        return token !== undefined;
+      known = Math.max(known, offset + (token.entries[0]?.keys.length ?? Number(token.kind !== 'word')));
+    }
+    return false;
+  }
+
   /** Whether one of the last `reach` tokens, not counting an abbreviation's dot, has this sense. */
   follows(sense: Sense, reach = 1): boolean {
-    const dotted = isSign(this.peek(-1), '.') && this.peek(-2)?.entries.some(entry => entry.sense === sense && entry.short);
-    return dotted || this.tokens.slice(Math.max(0, this.at - reach), this.at).some(token => means(token, sense));
+    for (let back = 1; back <= reach; back++) {
+      if (this.peek(-back)?.senses.has(sense))
+        return true;
+    }
+    return isSign(this.peek(-1), '.') && this.peek(-2)?.entries.some(entry => entry.sense === sense && entry.short) === true;
   }
 
   followsEnglish(at = this.at): boolean {
@@ -51,8 +68,13 @@ export class Reader {
     return next?.kind !== 'word' || this.sees('link', 'verb', 'person') || INFINITIVE.test(next.key);
   }
 
+  /** Reads the longest entry of this sense, in the line's language if several have it. */
   take<S extends Sense>(sense: S, accepts?: (entry: Entry<S>) => boolean): Entry<S> | undefined {
-    const entry = this.peek()?.entries.find((each): each is Entry<S> => each.sense === sense && (accepts?.(each as Entry<S>) ?? true));
+    const token = this.peek();
+    if (!token?.senses.has(sense))
+      return undefined;
+    const fitting = token.entries.filter((each): each is Entry<S> => each.sense === sense && (accepts?.(each as Entry<S>) ?? true));
+    const entry = fitting.find(each => each.language === this.setting.language && each.keys.length === fitting[0]?.keys.length) ?? fitting[0];
     this.at += entry?.keys.length ?? 0;
     if (entry?.short)
       this.gluedSign('.');
@@ -102,12 +124,12 @@ export class Reader {
   }
 
   /** The result that reads the most tokens; among those the most certain; among those the first. */
-  best<T extends { certainty: Certainty }>(rules: Rule<T>[]): T | undefined {
+  best<T extends { certainty: Certainty }>(rules: Rule<T>[], lead?: Lead): T | undefined {
     const start = this.at;
     let end = start;
     let best: T | undefined;
     for (const rule of rules) {
-      const result = rule(this);
+      const result = rule(this, lead);
       if (result && (!best || this.at > end || (this.at === end && result.certainty > best.certainty))) {
         best = result;
         end = this.at;

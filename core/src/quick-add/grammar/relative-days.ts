@@ -108,5 +108,5 @@ function daysAfterDay(reader: Reader): FoundDay | undefined {
 const FORMS = [nearDay, weekday, weekend, period, daysAhead, daysAfterDay];
 
 export function relativeDay(reader: Reader, lead?: Lead): FoundDay | undefined {
-  return reader.best(FORMS.map(form => () => form(reader, lead)));
+  return reader.nears('nearDay', 'weekday', 'weekend', 'unit') ? reader.best(FORMS, lead) : undefined;
 }

@@ -115,6 +115,8 @@ function fromNow(reader: Reader): SpanAhead | undefined {
 
 /** "In 3 days", "two weeks from now", but not "in 2 days before the flight", which counts from something else. */
 export function spanAhead(reader: Reader): SpanAhead | undefined {
+  if (!reader.nears('unit'))
+    return undefined;
   const found = reader.best([afterPreposition, afterInOrFor, unitFirst, fromNow]);
   const next = reader.peek(1);
   return reader.sees('relativeTo') && !reader.sees('part') && !isNumeral(next) && !means(next, 'namedHour') ? undefined : found;

@@ -32,34 +32,40 @@ function withPart(reader: Reader, face: FoundClock): MarkedClock | undefined {
 
 function clock(reader: Reader, lead?: Lead): MarkedClock | undefined {
   const canStart = reader.peek()?.kind === 'digits' || reader.sees('number', 'hourOrdinal', 'clockFraction', 'without', 'namedHour');
-  const face = canStart && reader.best(FACES.map(form => () => form(reader, lead)));
+  const face = canStart && reader.best(FACES, lead);
   if (!face || reader.sees('measure'))
     return undefined;
   reader.take('hourWord', entry => !entry.doubtful || isFirm(lead) || face.exact);
   return withMeridiem(reader, face) ?? withPart(reader, face) ?? face;
 }
 
-/** "3-4pm", "з 10 до 12", "between 2 and 4". The deadline is the start. */
-function range(reader: Reader, lead?: Lead): MarkedClock | undefined {
-  const between = reader.take('between');
-  const isAnnounced = (between ?? reader.take('from')) !== undefined;
-  const start = clock(reader, isAnnounced ? 'by' : lead);
-  // In "room 5 - 6pm" and "главу 5 до 18:00" the first number belongs to the title.
-  if (!start || (start.certainty === NEVER && !isAnnounced && !reader.peek()?.glued && (reader.sees('by') || !reader.sees('to'))))
-    return undefined;
-  const end = (reader.sign(DASHES) || reader.take(between ? 'and' : 'through')) && clock(reader, isAnnounced ? 'by' : lead);
+/** The end of "3-4pm" or "з 10 до 12". The deadline is the start, whose half of the day the end may settle. */
+function rangeFrom(start: MarkedClock, reader: Reader, lead?: Lead): MarkedClock | undefined {
+  const end = clock(reader, lead);
   // After a repeat, the "01.06" of "в 19:00 до 01.06" is its last day.
   if (!end || (end.certainty === WEAK && repeats(reader.known)))
     return undefined;
-  const certainty = end.certainty === SURE ? SURE : start.certainty || (isAnnounced || lead ? NEVER : WEAK);
+  const certainty = end.certainty === SURE ? SURE : start.certainty || (lead ? NEVER : WEAK);
   if (start.exact || !end.marked)
     return { ...start, certainty };
   const length = (end.minutes - start.minutes + WHOLE_DAY) % HALF_DAY;
   return { minutes: (end.minutes - length + WHOLE_DAY) % WHOLE_DAY, exact: true, certainty };
 }
 
+function clockOrRange(reader: Reader, lead?: Lead): MarkedClock | undefined {
+  const opening = reader.take('between') ?? reader.take('from');
+  const start = clock(reader, opening ? 'by' : lead);
+  if (!start)
+    return undefined;
+  if (opening)
+    return reader.sign(DASHES) || reader.take(opening.sense === 'between' ? 'and' : 'through') ? rangeFrom(start, reader, 'by') : undefined;
+  // In "room 5 - 6pm" and "главу 5 до 18:00" the first number belongs to the title.
+  const canStart = start.certainty !== NEVER || reader.peek()?.glued || (reader.sees('to') && !reader.sees('by'));
+  return reader.attempt(() => canStart && (reader.sign(DASHES) || reader.take('through')) && rangeFrom(start, reader, lead)) ?? start;
+}
+
 function timeAfter(reader: Reader, lead?: Lead): Finding | undefined {
-  const found = reader.best([() => clock(reader, lead), () => range(reader, lead)]);
+  const found = clockOrRange(reader, lead);
   if (!found || found.certainty === NEVER || (found.certainty === WEAK && !namesDay(reader.known)))
     return undefined;
   const { minutes, exact, part } = found;

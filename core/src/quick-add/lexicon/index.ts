@@ -1,6 +1,5 @@
 import type { Language } from '../../model/records';
 import type { Lexicon, Sense, ValueOf } from './senses';
-import { groupBy } from '../../model/group-by';
 import { LANGUAGES } from '../../model/records';
 import { fold } from '../../text/fold';
 import { en } from './en';
@@ -17,12 +16,19 @@ export type Entry<S extends Sense = Sense> = {
   doubtful: boolean;
 };
 
+/** The entries that begin at a word, longest first, and their senses. */
+export type Meanings = { entries: readonly Entry[]; senses: ReadonlySet<Sense> };
+/** The entries spelled by the keys on the way to this branch. */
+type Branch = { entries: Entry[]; next?: Map<string, Branch>; meanings?: Meanings };
+
+export const NO_MEANINGS: Meanings = { entries: [], senses: new Set() };
 const LEXICONS: Record<Language, Lexicon> = { en, uk, ru };
 const KEY = /\d+(?:\/\d+)?|[a-z\u0400-\u04FF][a-z\u0400-\u04FF'~]*|\S/g;
 
 /** How a word is looked up. People type `ё` as `е`, and the Ukrainian apostrophe in many ways or not at all. */
 export function keyOf(word: string): string {
-  return fold(word).replace(/ё/g, 'е').replace(/['`‘´"](?=[яюєї])/g, '');
+  const lower = word.toLowerCase();
+  return /^[a-z\u0430-\u044Fіїєґ.,]*$/.test(lower) ? lower : fold(lower).replace(/ё/g, 'е').replace(/['`‘´"](?=[яюєї])/g, '');
 }
 
 /** Each way through the choices of `a(b|c)d(e|)`. */
@@ -47,13 +53,38 @@ function entriesOf(language: Language): Entry[] {
         entriesFor(spellings, { sense, value: /^\d/.test(value) ? Number(value) : value as Entry['value'], language })));
 }
 
-let byFirstKey: Map<string, Entry[]> | undefined;
-
-/** The entries of all languages that begin with this word. The index is built on first use, not as the app starts. */
-export function lookUp(key: string): Entry[] | undefined {
-  byFirstKey ??= groupBy(LANGUAGES.flatMap(entriesOf), entry => entry.keys[0] ?? '');
-  return byFirstKey.get(key);
+function buildTree(): Branch {
+  const root: Branch = { entries: [] };
+  for (const entry of LANGUAGES.flatMap(entriesOf)) {
+    let branch = root;
+    for (const key of entry.keys) {
+      const next = branch.next?.get(key) ?? { entries: [] };
+      (branch.next ??= new Map()).set(key, next);
+      branch = next;
+    }
+    branch.entries.push(entry);
+  }
+  return root;
 }
+
+let tree: Branch | undefined;
+
+/** What the words from `at` on can mean, in all languages. The tree is built on first use, not as the app starts. */
+export function lookUp(words: readonly { key: string }[], at = 0): Meanings {
+  let meanings = NO_MEANINGS;
+  let branch = (tree ??= buildTree()).next?.get(words[at]?.key ?? '');
+  for (; branch; branch = branch.next?.get(words[++at]?.key ?? '')) {
+    if (!branch.meanings) {
+      const entries = [...branch.entries, ...meanings.entries];
+      branch.meanings = { entries, senses: new Set(entries.map(entry => entry.sense)) };
+    }
+    meanings = branch.meanings;
+  }
+  return meanings;
+}
+
+/** Most known words of a line are only verbs or links, where no rule needs trying. */
+export const isGrammar = ({ sense }: Entry): boolean => sense !== 'verb' && sense !== 'link' && sense !== 'topic' && sense !== 'person';
 
 /** Ukrainian and Russian verbs, counted nouns and cases are known by their endings, not listed. */
 export const INFINITIVE = /(?:[аеиоуыя]ть|[аиіуяїйсз]ти)(?:ся|сь)?$/;
