@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setChecked } from '@pora/core/habits/checks';
+import { userOf } from '@pora/core/model/planner';
+import { planDay } from '@pora/core/tasks/today';
 import { expect, it } from 'vitest';
+import { benchEdits } from '../../../test/bench/data';
+import { reportOnDay } from '../../src/services/messages/day-report';
 import { addTask, digestsIn, kyiv, useMessages } from './use-messages';
 
 const { world, reach, settled } = useMessages();
@@ -79,6 +83,16 @@ it.each(['x', '&', '😀'])('cuts a long digest of %s, keeps every section and c
   const [{ text }] = digestsIn(user);
   expect(text.length).toBeLessThanOrEqual(4096);
   expect(text).toMatch(new RegExp(`Pay rent.*Stretch\\n\\n…and ${62 - text.match(/•/g).length} more$`, 's'));
+});
+
+it('lists and counts what the app\'s Today screen does', async () => {
+  const user = await world.signIn();
+  await user.commit(benchEdits(user.planner, 600, world.clock.now()));
+  const titles = ({ overdue, due }) => [overdue, due].map(tasks => tasks.map(task => task.title));
+  for (const moment of ['07', '08', '09', '10'].flatMap(date => ['00:00', '14:00', '23:59'].map(time => ({ day: `2027-03-${date}`, time })))) {
+    const [report, plan] = [await reportOnDay(world.deps.db, userOf(user.planner), moment), planDay(user.planner, moment)];
+    expect([titles(report), report.completed]).toEqual([titles(plan), plan.done.length]);
+  }
 });
 
 it('skips an empty day and carries on the next', async () => {

@@ -1,41 +1,67 @@
-import type { Day, Habit, SyncRecord, User } from '@pora/core/model/records';
-import type { DayPlan } from '@pora/core/tasks/today';
+import type { Day, Task, User } from '@pora/core/model/records';
 import type { WallClock } from '@pora/core/time/zone';
+import type { SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { isChecked, isTargetDay } from '@pora/core/habits/checks';
-import { EMPTY_PLANNER, withRecords } from '@pora/core/model/planner';
-import { compareText } from '@pora/core/tasks/order';
-import { planDay } from '@pora/core/tasks/today';
+import { isTargetDay } from '@pora/core/habits/checks';
+import { plusDays } from '@pora/core/time/days';
 import { instantOf } from '@pora/core/time/zone';
-import { sql } from 'drizzle-orm';
+import { and, count, eq, exists, gte, isNull, lt, lte, not, sql } from 'drizzle-orm';
 import { prepared } from '../../db/database';
-import { isOwned, recordJson } from '../../db/record-tables';
+import { isOwned } from '../../db/record-tables';
 import { habitChecks, habits, tasks } from '../../db/schema/planner';
 
-export type DayReport = Pick<DayPlan, 'overdue' | 'due' | 'done'> & { day: Day; habits: Habit[]; uncheckedHabits: Habit[] };
+/** `total` counts the whole list, of which only the start is read. */
+export type ListedTask = Pick<Task, 'title' | 'dueDate' | 'dueTime' | 'priority'> & { total: number };
+export type DayReport = { day: Day; overdue: ListedTask[]; due: ListedTask[]; completed: number; habits: { name: string; checked: boolean }[] };
 
-const selectDay = prepared((db) => {
-  const day = sql.placeholder('day');
-  const liveTasks = sql`from ${tasks} where ${isOwned('task')} and ${tasks.deletedAt} is null`;
-  const open = sql`${liveTasks} and ${tasks.completedAt} is null and ${tasks.dueDate} <= ${day}`;
-  const activeHabits = sql`from ${habits} where ${isOwned('habit')} and ${habits.deletedAt} is null and not ${habits.archived}`;
-  const selects = [
-    sql`select ${recordJson('task')} as record ${open}`,
-    // A subtask counts as present only beside its parent.
-    sql`select ${recordJson('task')} from ${tasks} where ${isOwned('task')} and ${tasks.id} = any(array(select ${tasks.parentId} ${open}))`,
-    sql`select ${recordJson('task')} ${liveTasks} and ${tasks.completedAt} >= ${sql.placeholder('start')}`,
-    sql`select ${recordJson('habit')} ${activeHabits}`,
-    sql`select ${recordJson('habitCheck')} from ${habitChecks}
-      where ${isOwned('habitCheck')} and ${habitChecks.date} = ${day} and ${habitChecks.habitId} = any(array(select ${habits.id} ${activeHabits}))`,
-  ];
-  return db.select({ record: sql<SyncRecord>`record` }).from(sql`(${sql.join(selects, sql` union all `)}) report`).prepare('select_day');
+/** More than a message can hold. */
+const MOST_LISTED = 1000;
+
+const isPresent = and(isOwned('task'), isNull(tasks.deletedAt));
+const isPast = sql`((${tasks.dueDate}, coalesce(${tasks.dueTime}, '24:00')) < (${sql.placeholder('day')}, ${sql.placeholder('time')}))`;
+
+function prepareList(db: Db, name: string, condition: SQL): { execute: (values: WallClock & { userId: string }) => Promise<ListedTask[]> } {
+  const { title, dueDate, dueTime, priority } = tasks;
+  return db.select({ title, dueDate, dueTime, priority, total: sql`count(*) over ()`.mapWith(Number) })
+    .from(tasks)
+    .where(and(isPresent, isNull(tasks.completedAt), lte(dueDate, sql.placeholder('day')), condition))
+    .orderBy(dueDate, dueTime, sql`nullif(${priority}, 0)`, tasks.sortIndex, tasks.id)
+    .limit(MOST_LISTED)
+    .prepare(name);
+}
+
+const statements = prepared((db) => {
+  const check = db.select().from(habitChecks).where(and(
+    isOwned('habitCheck'),
+    eq(habitChecks.habitId, habits.id),
+    eq(habitChecks.date, sql.placeholder('day')),
+    isNull(habitChecks.deletedAt),
+  ));
+  return {
+    overdue: prepareList(db, 'list_overdue', isPast),
+    due: prepareList(db, 'list_due', not(isPast)),
+    completed: db.select({ count: count() })
+      .from(tasks)
+      .where(and(isPresent, isNull(tasks.parentId), gte(tasks.completedAt, sql.placeholder('start')), lt(tasks.completedAt, sql.placeholder('end'))))
+      .prepare('count_completed'),
+    habits: db.select({ name: habits.name, weekdays: habits.weekdays, checked: exists(check).mapWith(Boolean) })
+      .from(habits)
+      .where(and(isOwned('habit'), isNull(habits.deletedAt), not(habits.archived)))
+      .orderBy(habits.createdAt)
+      .prepare('list_habits'),
+  };
 });
 
-/** Reads only what bears on that day, so years of finished tasks cost nothing. */
-export async function reportOnDay(db: Db, user: User, moment: WallClock): Promise<DayReport> {
-  const { day } = moment;
-  const rows = await selectDay(db).execute({ userId: user.id, day, start: instantOf({ day, time: '00:00' }, user.timeZone).toISOString() });
-  const planner = withRecords(EMPTY_PLANNER, [user, ...rows.map(row => row.record)]);
-  const due = [...planner.habit.values()].filter(habit => isTargetDay(habit, day)).sort((a, b) => compareText(a.createdAt, b.createdAt));
-  return { ...planDay(planner, moment), day, habits: due, uncheckedHabits: due.filter(habit => !isChecked(planner, habit.id, day)) };
+/** What `planDay` shows in the app, asked of the database so that no account's tasks have to fit in memory. */
+export async function reportOnDay(db: Db, { id: userId, timeZone }: User, { day, time }: WallClock): Promise<DayReport> {
+  const midnight = (of: Day): string => instantOf({ day: of, time: '00:00' }, timeZone).toISOString();
+  const values = { userId, day, time, start: midnight(day), end: midnight(plusDays(day, 1)) };
+  const { overdue, due, completed, habits } = statements(db);
+  return {
+    day,
+    overdue: await overdue.execute(values),
+    due: await due.execute(values),
+    completed: (await completed.execute(values))[0]?.count ?? 0,
+    habits: (await habits.execute(values)).filter(habit => isTargetDay(habit, day)),
+  };
 }

@@ -1,19 +1,16 @@
-import type { Task } from '@pora/core/model/records';
 import type { Digest } from '../../db/schema/messages';
-import type { DayReport } from './day-report';
+import type { DayReport, ListedTask } from './day-report';
 import type { Voice } from './voice';
 import { escapeHtml } from '../../lib/html';
 import { fullDayText, momentText } from './voice';
 
 /** Telegram's 4,096 characters, less room for the headings and the last line. */
 const LIST_CHARACTERS = 3700;
-/** No more than this could fit, so the rest are not even written. */
-const MOST_LINES = 1000;
 
 type Section = { heading: string; total: number; lines: string[] };
 
-export function hasNews(kind: Digest['kind'], { overdue, due, done, habits, uncheckedHabits }: DayReport): boolean {
-  return [overdue, due, ...kind === 'morningDigest' ? [uncheckedHabits] : [done, habits]].some(list => list.length > 0);
+export function hasNews(kind: Digest['kind'], { overdue, due, completed, habits }: DayReport): boolean {
+  return overdue.length + due.length > 0 || (kind === 'morningDigest' ? habits.some(habit => !habit.checked) : completed + habits.length > 0);
 }
 
 /** The sections take a line each in turn, so that a long list of overdue tasks leaves room for today's. */
@@ -29,16 +26,20 @@ function fitted(sections: Section[]): Section[] {
 
 export function digestText(voice: Voice, kind: Digest['kind'], report: DayReport): string {
   const { t } = voice;
-  const { day, overdue, due, done, habits, uncheckedHabits } = report;
+  const { day, overdue, due, completed, habits } = report;
+  const unchecked = habits.filter(habit => !habit.checked);
 
-  function taskLine({ title, dueDate, dueTime, priority }: Task): string {
+  function taskLine({ title, dueDate, dueTime, priority }: ListedTask): string {
     const name = `${escapeHtml(title)}${priority === 1 ? ' ❗' : ''}`;
     if (dueDate !== null && dueDate !== day)
       return `• ${name} · ${momentText(voice, { day: dueDate, time: null })}`;
     return dueTime ? `• ${dueTime} ${name}` : `• ${name}`;
   }
-  const taskSection = (name: 'overdue' | 'due' | 'left', tasks: Task[]): Section =>
-    ({ heading: t(`messages.digest.${name}`, { count: tasks.length }), total: tasks.length, lines: tasks.slice(0, MOST_LINES).map(taskLine) });
+
+  function taskSection(name: 'overdue' | 'due' | 'left', tasks: ListedTask[]): Section {
+    const total = tasks[0]?.total ?? 0;
+    return { heading: t(`messages.digest.${name}`, { count: total }), total, lines: tasks.map(taskLine) };
+  }
 
   const isMorning = kind === 'morningDigest';
   const sections = fitted([
@@ -46,14 +47,14 @@ export function digestText(voice: Voice, kind: Digest['kind'], report: DayReport
     taskSection(isMorning ? 'due' : 'left', due),
     {
       heading: t(isMorning ? 'messages.digest.habits' : 'messages.digest.habitsLeft'),
-      total: uncheckedHabits.length,
-      lines: uncheckedHabits.map(habit => `• ${escapeHtml(habit.name)}`),
+      total: unchecked.length,
+      lines: unchecked.map(habit => `• ${escapeHtml(habit.name)}`),
     },
   ].filter(section => section.total > 0));
   const omitted = sections.reduce((sum, { total, lines }) => sum + total - lines.length, 0);
   const results = [
-    done.length > 0 && t('messages.digest.completed', { count: done.length }),
-    habits.length > uncheckedHabits.length && t('messages.digest.checked', { checked: habits.length - uncheckedHabits.length, total: habits.length }),
+    completed > 0 && t('messages.digest.completed', { count: completed }),
+    habits.length > unchecked.length && t('messages.digest.checked', { checked: habits.length - unchecked.length, total: habits.length }),
   ];
 
   return [

@@ -40,19 +40,27 @@ function gainedSlots({ before, after, at, steps }: History<'task'>): Gained[] {
   }));
 }
 
-/** Nothing for a reminder whose time had passed when the user asked for it. */
-function timed({ id, day, time, offsetMin, at }: Gained, zones: Zones): (Slot & { fireAt: Instant })[] {
-  if (offsetMin === null)
-    return [];
-  const timeIn = (zone: string): Instant => fireTime({ dueDate: day, dueTime: time }, offsetMin, zone).toISOString();
-  const meant = timeIn(zones.at(at));
-  return meant < at ? [] : [{ id, day, time, offsetMin, fireAt: zones.at(at) === zones.current ? meant : timeIn(zones.current) }];
+/** Leaves out the reminders whose time had passed when the user asked for them. */
+function withFireTimes(slots: Gained[], zones: Zones): (Slot & { fireAt: Instant })[] {
+  // Zone arithmetic is slow, and an import has few distinct deadlines.
+  const known = new Map<string, Instant>();
+  return slots.flatMap(({ id, day, time, offsetMin, at }) => {
+    if (offsetMin === null)
+      return [];
+    const timeIn = (zone: string): Instant => {
+      const key = `${day} ${time} ${offsetMin} ${zone}`;
+      const fireAt = known.get(key) ?? fireTime({ dueDate: day, dueTime: time }, offsetMin, zone).toISOString();
+      known.set(key, fireAt);
+      return fireAt;
+    };
+    return timeIn(zones.at(at)) < at ? [] : [{ id, day, time, offsetMin, fireAt: timeIn(zones.current) }];
+  });
 }
 
 export async function scheduleTasks(writer: Writer, histories: History<'task'>[], zones: Zones): Promise<void> {
   const { tx, set } = writer;
   const gained = histories.flatMap(gainedSlots);
-  const armed = gained.flatMap(slot => timed(slot, zones));
+  const armed = withFireTimes(gained, zones);
   await cancelTaskReminders(writer, histories.flatMap(({ before, after }) => onlyIn(before, after)));
   await armReminders(writer, 'task', armed);
   await resumeTaskReminders(writer, gained.filter(slot => slot.reopened));
