@@ -1,4 +1,9 @@
+const process = require('node:process');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), { cssEntryFile: './src/global.css' });
+const config = getDefaultConfig(__dirname);
+// The address is written into the code that Metro caches, so each address needs a cache of its own.
+config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
+module.exports = withUniwindConfig(config, { cssEntryFile: './src/global.css' });

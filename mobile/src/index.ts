@@ -1,2 +1,3 @@
 import '@/lib/intl-polyfills';
 import 'expo-router/entry';
+import '@/lib/page';

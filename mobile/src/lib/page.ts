@@ -1,0 +1,2 @@
+// A phone has no page around the app.
+export {};
