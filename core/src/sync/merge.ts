@@ -16,12 +16,14 @@ type Fields = Record<string, unknown>;
 /** The required fields of these entities are their identity, from which their id is derived. */
 const FIXED_IDENTITY: readonly string[] = ['tag', 'taskTag', 'habitCheck'];
 
+function withoutUndefined(fields: Fields): Fields {
+  return Object.values(fields).includes(undefined) ? Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) : fields;
+}
+
 function byGroup({ createdAt: _, ...fields }: Fields): Map<string, Fields> {
   const groups = new Map<string, Fields>();
-  for (const [name, value] of Object.entries(fields)) {
-    if (value !== undefined)
-      groups.set(groupOf(name), { ...groups.get(groupOf(name)), [name]: value });
-  }
+  for (const [name, value] of Object.entries(withoutUndefined(fields)))
+    groups.set(groupOf(name), { ...groups.get(groupOf(name)), [name]: value });
   return groups;
 }
 
@@ -31,11 +33,14 @@ function touched(record: SyncRecord, { updatedAt }: Change): SyncRecord {
   return updatedAt > record.updatedAt ? { ...record, updatedAt } : record;
 }
 
-function withFields(record: SyncRecord, fields: Fields, change: Change): SyncRecord {
-  const next = { ...touched(record, change), ...fields } as SyncRecord;
-  if (next.entity === 'category' && next.isInbox && !isLive(next))
+function settled(record: SyncRecord, written: Fields, change: Change): SyncRecord {
+  if (record.entity === 'category' && record.isInbox && !isLive(record))
     throw new ChangeRefused('inbox_protected', 'The Inbox cannot be deleted');
-  return next.entity === 'task' ? settleTask(next, fields, change) : next;
+  return record.entity === 'task' ? settleTask(record, written, change) : record;
+}
+
+function withFields(record: SyncRecord, fields: Fields, change: Change): SyncRecord {
+  return settled({ ...touched(record, change), ...fields } as SyncRecord, fields, change);
 }
 
 function makeRecord(change: Change, userId: string): Stamped {
@@ -46,16 +51,18 @@ function makeRecord(change: Change, userId: string): Stamped {
   const missing = REQUIRED[entity].find(name => given[name] === undefined);
   if (missing)
     throw new ChangeRefused('unknown_record', `fields.${missing}: Required, as there is no such ${entity} yet`);
-  const groups = byGroup(given);
-  const frame = { entity, id, version: 0, createdAt: given.createdAt ?? updatedAt, updatedAt, deletedAt: null };
+  const { createdAt = updatedAt, ...fields } = withoutUndefined(given);
+  const frame = { entity, id, version: 0, createdAt, updatedAt, deletedAt: null };
   const untouched = entity === 'task' && change.create && { pristine: true };
-  const blank = { ...frame, ...DEFAULTS[entity]({ userId, at: updatedAt }, given), ...untouched } as SyncRecord;
+  const record = Object.assign(frame, DEFAULTS[entity]({ userId, at: updatedAt }, given), untouched, fields) as SyncRecord;
+  const stamps: Stamps = {};
+  const stamp = Date.parse(updatedAt);
   // What `create` writes is only a starting point: an edit wins over it whichever was made first.
-  const stamped = change.create ? ['create'] : [...groups.keys()];
-  return {
-    record: withFields(blank, Object.assign({}, ...groups.values()), change),
-    stamps: isCopiedTag(change) ? {} : Object.fromEntries(stamped.map(group => [group, Date.parse(updatedAt)])),
-  };
+  if (!change.create)
+    Object.keys(fields).forEach(name => stamps[groupOf(name)] = stamp);
+  else if (!isCopiedTag(change))
+    stamps.create = stamp;
+  return { record: settled(record, fields, change), stamps };
 }
 
 function createAgain(current: Stamped, change: Change): Stamped {

@@ -1,5 +1,5 @@
 import type { Entity } from '@pora/core/model/records';
-import type { Column, SQL } from 'drizzle-orm';
+import type { Column, SQL, Table } from 'drizzle-orm';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { INSTANT_TYPE, WALL_TIME_TYPE } from './schema/columns';
 import { categories, habitChecks, habits, settings, tags, tasks, taskTags, users } from './schema/planner';
@@ -28,12 +28,17 @@ function inWireFormat(column: Column): SQL {
   }
 }
 
+/** A row as JSON, with the API's field names and formats. `extra` adds fields that are not columns. */
+export function rowJson(table: Table, withheld: ReadonlySet<string>, extra: SQL[] = []): SQL {
+  const fields = Object.entries<Column>(getTableColumns(table))
+    .filter(([name]) => !withheld.has(name))
+    .map(([name, column]) => sql`${inWireFormat(column)} as ${sql.identifier(name)}`);
+  return sql`(select to_json(record) from (select ${sql.join([...extra, ...fields], sql`, `)}) record)`;
+}
+
 /** A row as the record that devices hold. As JSON, rows of different tables fit in one query and one snapshot. */
 export function recordJson(entity: Entity): SQL {
-  const fields = Object.entries<Column>(getTableColumns(RECORD_TABLES[entity]))
-    .filter(([name]) => !SERVER_ONLY.has(name))
-    .map(([name, column]) => sql`${inWireFormat(column)} as ${sql.identifier(name)}`);
-  return sql`(select to_json(record) from (select ${sql.raw(`'${entity}'`)} as entity, ${sql.join(fields, sql`, `)}) record)`;
+  return rowJson(RECORD_TABLES[entity], SERVER_ONLY, [sql.raw(`'${entity}' as entity`)]);
 }
 
 function ownerOf(entity: Entity): Column {

@@ -5,8 +5,11 @@ import { MINUTE_MS } from '@pora/core/time/days';
 import { z } from 'zod';
 import { exchange } from '../services/sync/exchange';
 import { waitForChange } from '../services/sync/wait-for-change';
+import { WriteQueue } from '../services/sync/write-queue';
 
 export function syncRoutes(api: Api, deps: Deps): void {
+  const queued = { ...deps, queue: new WriteQueue(deps) };
+
   api.post('/sync', {
     config: { rateLimit: { max: 200_000, timeWindow: MINUTE_MS } },
     bodyLimit: 4 * LIMITS.pushCharacters,
@@ -16,7 +19,10 @@ export function syncRoutes(api: Api, deps: Deps): void {
         changes: z.array(z.looseObject({})).max(LIMITS.changesPerPush),
       }),
     },
-  }, request => exchange(deps, request.caller.userId, request.body));
+  }, async (request, reply) => {
+    const json = await exchange(queued, request.caller.userId, request.body);
+    return reply.type('application/json').send(json);
+  });
 
   api.get('/sync/wait', {
     schema: { querystring: z.object({ cursor: z.coerce.number().int().min(0) }) },

@@ -1,10 +1,10 @@
 import type { Change } from '@pora/core/model/changes';
 import type { Rejection, SyncReply } from '@pora/core/sync/protocol';
 import type { Deps } from '../deps';
+import type { WriteQueue } from './write-queue';
 import { changeSchema, describeIssues } from '@pora/core/model/schemas';
 import { ChangeRefused } from '@pora/core/sync/protocol';
 import { pullNamed, pullPage } from './pull';
-import { writePlanner } from './write-planner';
 
 /** Each change is checked on its own, so that a bad one is rejected alone. */
 export type UncheckedSync = { cursor: number; changes: Record<string, unknown>[] };
@@ -16,11 +16,11 @@ function check(raw: unknown): Change | ChangeRefused {
   return result.success ? result.data : new ChangeRefused('invalid', describeIssues(result.error));
 }
 
-/** `POST /sync`: takes a device's changes and answers with what that device has not seen. */
-export async function exchange(deps: Deps, userId: string, request: UncheckedSync): Promise<SyncReply> {
+/** `POST /sync`: takes a device's changes and answers with what that device has not seen, as the JSON of a `SyncReply`. */
+export async function exchange(deps: Deps & { queue: WriteQueue }, userId: string, request: UncheckedSync): Promise<string> {
   const checked = request.changes.map(check);
   const changes = checked.filter((each): each is Change => !(each instanceof ChangeRefused));
-  const refused = changes.length > 0 ? await writePlanner(deps, userId, writer => writer.apply(changes)) : undefined;
+  const refused = changes.length > 0 ? await deps.queue.apply(userId, changes) : undefined;
 
   const rejected = checked.flatMap((each, index): Rejection[] => {
     const refusal = each instanceof ChangeRefused ? each : refused?.get(each);
@@ -28,9 +28,9 @@ export async function exchange(deps: Deps, userId: string, request: UncheckedSyn
     return refusal ? [{ index, entity: echo(entity), id: echo(id), code: refusal.code, message: refusal.message }] : [];
   });
 
-  const page = await pullPage(deps.db, userId, request.cursor);
+  const { records, cursor, more } = await pullPage(deps.db, userId, request.cursor);
   // The device empties its outbox on this reply, so it needs the results now and not some pages later.
-  const ahead = page.more && changes.length > 0 ? await pullNamed(deps.db, userId, changes) : [];
-  const records = [...page.records, ...ahead.filter(record => record.version > page.cursor)];
-  return { ...page, records, rejected, serverTime: deps.clock().toISOString() };
+  const ahead = more && changes.length > 0 ? await pullNamed(deps.db, { userId, cursor }, changes) : [];
+  const rest: Omit<SyncReply, 'records'> = { cursor, more, rejected, serverTime: deps.clock().toISOString() };
+  return `{"records":[${[records, ...ahead].join(',')}],${JSON.stringify(rest).slice(1)}`;
 }
