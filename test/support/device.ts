@@ -117,3 +117,11 @@ export async function syncAll(...devices: Device[]) {
   for (const device of [...devices, ...devices.slice(0, -1)])
     await device.sync();
 }
+
+/** Two devices of a new account, which both hold the records that `edits` makes. */
+export async function twoDevices(world, edits = _planner => []) {
+  const user = await world.signIn();
+  await user.commit(edits(user.planner));
+  const open = async () => (await new Device(user, world.clock).open()).sync();
+  return { user, phone: await open(), laptop: await open() };
+}
