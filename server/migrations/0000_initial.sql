@@ -285,8 +285,9 @@ CREATE INDEX "ai_requests_by_user" ON "ai_requests" USING btree ("user_id","crea
 CREATE INDEX "chat_paces_by_end" ON "chat_paces" USING btree ("free_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "digests_by_day" ON "digests" USING btree ("user_id","kind","day");--> statement-breakpoint
 CREATE INDEX "digests_waiting" ON "digests" USING btree ("attempt_at","fire_at") WHERE "digests"."state" in ('scheduled', 'deferred');--> statement-breakpoint
-CREATE UNIQUE INDEX "reminders_by_task" ON "reminders" USING btree ("user_id","task_id","day","time","offset_min");--> statement-breakpoint
-CREATE UNIQUE INDEX "reminders_by_habit" ON "reminders" USING btree ("user_id","habit_id","day","time","offset_min") WHERE "reminders"."habit_id" is not null;--> statement-breakpoint
+CREATE INDEX "reminders_by_user" ON "reminders" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reminders_by_task" ON "reminders" USING btree ("task_id","user_id","day","time","offset_min");--> statement-breakpoint
+CREATE UNIQUE INDEX "reminders_by_habit" ON "reminders" USING btree ("habit_id","user_id","day","time","offset_min") WHERE "reminders"."habit_id" is not null;--> statement-breakpoint
 CREATE INDEX "reminders_waiting" ON "reminders" USING btree ("attempt_at","fire_at") WHERE "reminders"."state" in ('scheduled', 'deferred');--> statement-breakpoint
 CREATE INDEX "categories_by_version" ON "categories" USING btree ("user_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_one_inbox" ON "categories" USING btree ("user_id") WHERE "categories"."is_inbox";--> statement-breakpoint

@@ -4,7 +4,7 @@ import { benchEdits } from '../../test/bench/data';
 import { useWorld } from './use-world';
 
 const GROWING = ['tasks', 'task_tags', 'habit_checks', 'reminders'];
-const SYNC_STATEMENTS = '^(select_(wanted|page|named)|upsert|\\w+_account)';
+const SYNC_STATEMENTS = '^(select_(wanted|page|named)|upsert|\\w+_account|\\w+_task_reminders)';
 
 const world = useWorld();
 const statements = new Map();

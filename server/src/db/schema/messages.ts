@@ -35,8 +35,9 @@ export const reminders = pgTable('reminders', {
 }, table => [
   foreignKey({ name: 'reminders_task', columns: [table.taskId, table.userId], foreignColumns: [tasks.id, tasks.userId] }).onDelete('cascade'),
   foreignKey({ name: 'reminders_habit', columns: [table.habitId, table.userId], foreignColumns: [habits.id, habits.userId] }).onDelete('cascade'),
-  uniqueIndex('reminders_by_task').on(table.userId, table.taskId, table.day, table.time, table.offsetMin),
-  uniqueIndex('reminders_by_habit').on(table.userId, table.habitId, table.day, table.time, table.offsetMin).where(sql`${table.habitId} is not null`),
+  index('reminders_by_user').on(table.userId),
+  uniqueIndex('reminders_by_task').on(table.taskId, table.userId, table.day, table.time, table.offsetMin),
+  uniqueIndex('reminders_by_habit').on(table.habitId, table.userId, table.day, table.time, table.offsetMin).where(sql`${table.habitId} is not null`),
   index('reminders_waiting').on(table.attemptAt, table.fireAt).where(isWaiting(table.state)),
   check('reminders_state', isOneOf(table.state, STATES)),
   check('reminders_subject', sql`(${table.taskId} is null) <> (${table.habitId} is null)`),

@@ -7,5 +7,5 @@ export type History<E extends Entity> = { before: RecordOf<E> | undefined; after
 
 export function historiesOf<E extends Entity>(allSteps: readonly Step[], entity: E): History<E>[] {
   const byRecord = groupBy(allSteps, ({ after }) => after.entity === entity ? after.id : null) as Map<string, Step<RecordOf<E>>[]>;
-  return [...byRecord.values()].map(steps => ({ ...steps.reduce((first, last) => ({ ...last, before: first.before })), steps }));
+  return [...byRecord.values()].map(steps => ({ steps, ...steps.reduce((first, last) => ({ ...last, before: first.before })) }));
 }

@@ -2,8 +2,9 @@ import type { Task } from '@pora/core/model/records';
 import type { Writer } from '../sync/write-planner';
 import { ALL_DAY_TIME, fireTime, wantsReminders } from '@pora/core/reminders/timing';
 import { MINUTE_MS } from '@pora/core/time/days';
-import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, isNotNull, ne, sql } from 'drizzle-orm';
 import { isWaiting, reminders } from '../../db/schema/messages';
+import { belongTo } from './reminder-rows';
 
 const NAGS_PER_DEADLINE = 10;
 
@@ -19,7 +20,8 @@ export async function armNags({ tx, set }: Writer, starts: { task: Task; from: D
     select ${set.userId}, task.id, task.day, task.time, task.at, task.at, so_far.nags + 1
     from json_to_recordset(${JSON.stringify(rows)}) as task(id uuid, day date, time time, at timestamptz), lateral (
       select coalesce(max(${reminders.nag}), 0) as nags, bool_or(${isWaiting(reminders.state)}) as waiting from ${reminders}
-      where (${reminders.userId}, ${reminders.taskId}, ${reminders.day}, ${reminders.time}) = (${set.userId}, task.id, task.day, task.time)
+      where (${reminders.taskId}, ${reminders.day}, ${reminders.time}) = (task.id, task.day, task.time)
+        and ${reminders.userId} is not distinct from ${set.userId}
     ) so_far
     where so_far.nags < ${NAGS_PER_DEADLINE} and so_far.waiting is not true`);
 }
@@ -29,12 +31,8 @@ export async function restartNags(writer: Writer, tasks: Task[], zone: string): 
   const { tx, set, now } = writer;
   if (tasks.length === 0)
     return;
-  await tx.delete(reminders).where(and(
-    eq(reminders.userId, set.userId),
-    sql`${reminders.taskId} = any(${sql.param(tasks.map(task => task.id))})`,
-    isNotNull(reminders.nag),
-    ne(reminders.state, 'sent'),
-  ));
+  const theirs = belongTo('taskId', { ids: tasks.map(task => task.id), userId: set.userId });
+  await tx.delete(reminders).where(and(theirs, isNotNull(reminders.nag), ne(reminders.state, 'sent')));
   await armNags(writer, tasks.map((task) => {
     const due = task.dueDate ? fireTime({ dueDate: task.dueDate, dueTime: task.dueTime }, 0, zone) : now;
     return { task, from: due > now ? due : now };

@@ -15,6 +15,7 @@ import { and, eq, isNull, ne } from 'drizzle-orm';
 import { reminders } from '../../db/schema/messages';
 import { momentText, voiceFor } from '../messages/voice';
 import { writePlanner } from '../sync/write-planner';
+import { belongTo } from './reminder-rows';
 import { keyboard, nameOf } from './reminder-text';
 import { loadSubject, releaseTime, standingOf } from './subject';
 
@@ -46,8 +47,8 @@ async function snooze({ tx, set, now }: Writer, subject: Subject, button: Snooze
   if (earlier)
     return new Date(earlier.fireAt);
 
-  const sameSubject = eq(record.entity === 'task' ? reminders.taskId : reminders.habitId, record.id);
-  await tx.delete(reminders).where(and(eq(reminders.userId, userId), sameSubject, isNull(reminders.offsetMin), ne(reminders.state, 'sent')));
+  const sameSubject = belongTo(`${record.entity}Id`, { ids: [record.id], userId });
+  await tx.delete(reminders).where(and(sameSubject, isNull(reminders.offsetMin), ne(reminders.state, 'sent')));
   const fireAt = snoozeTime(subject, button, now).toISOString();
   // The deadline may have moved since the message was sent.
   const about = record.entity === 'task' && record.dueDate ? { day: record.dueDate, time: record.dueTime ?? ALL_DAY_TIME } : { day, time };

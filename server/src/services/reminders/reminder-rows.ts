@@ -5,6 +5,7 @@ import type { Db } from '../../db/database';
 import type { Writer } from '../sync/write-planner';
 import { and, eq, isNotNull, not, sql } from 'drizzle-orm';
 import { prepared } from '../../db/database';
+import { listIn } from '../../db/record-tables';
 import { isOneOf } from '../../db/schema/columns';
 import { reminders } from '../../db/schema/messages';
 
@@ -20,8 +21,10 @@ const slotValue = sql`(${sql.placeholder('slots')}::jsonb ->> ${rowKey})`;
 // Not worded as the index of waiting rows is, which PostgreSQL would read whole while it thinks the table is small.
 const isUnfinished = not(isOneOf(reminders.state, ['sent', 'cancelled', 'failed']));
 
-function belongTo(subject: 'taskId' | 'habitId'): SQL {
-  return sql`${reminders.userId} = ${sql.placeholder('userId')} and ${reminders[subject]} = any(${sql.placeholder('ids')})`;
+/** The reminders of these tasks or habits. No index serves this test of the owner, so the whole account is never read. */
+export function belongTo(subject: 'taskId' | 'habitId', given?: { ids: string[]; userId: string }): SQL {
+  const ids = given ? sql.param(given.ids) : listIn('ids');
+  return sql`${reminders[subject]} = any(${ids}) and ${reminders.userId} is not distinct from ${given?.userId ?? sql.placeholder('userId')}`;
 }
 
 function prepareArm(db: Db, subject: 'taskId' | 'habitId'): { execute: (values: { userId: string; rows: string }) => Promise<unknown> } {

@@ -6,7 +6,7 @@ import { ALL_DAY_TIME, fireTime, wantsReminders } from '@pora/core/reminders/tim
 import { and, eq, sql } from 'drizzle-orm';
 import { tasks } from '../../db/schema/planner';
 import { restartNags } from './nags';
-import { armReminders, cancelTaskReminders, resumeTaskReminders, slotKey } from './reminder-rows';
+import { armReminders, cancelTaskReminders, resumeTaskReminders } from './reminder-rows';
 
 /** The zone that the user is in now, and the one they were in when they made a change. */
 export type Zones = { current: string; at: (at: Instant) => string };
@@ -24,7 +24,7 @@ function slotsOf(task: Task | undefined): Slot[] {
 const activeSlotsOf = (task: Task | undefined): Slot[] => wantsReminders(task) ? slotsOf(task) : [];
 
 function holds(slots: Slot[], slot: Slot): boolean {
-  return slots.some(each => each.offsetMin === slot.offsetMin && slotKey(each) === slotKey(slot));
+  return slots.some(each => each.offsetMin === slot.offsetMin && each.day === slot.day && each.time === slot.time);
 }
 
 function onlyIn(task: Task | undefined, other: Task | undefined): Slot[] {
@@ -34,9 +34,9 @@ function onlyIn(task: Task | undefined, other: Task | undefined): Slot[] {
 
 function gainedSlots({ before, after, at, steps }: History<'task'>): Gained[] {
   return onlyIn(after, before).map(slot => ({
-    ...slot,
     at: steps.find(step => step.after === after || holds(activeSlotsOf(step.after), slot))?.at ?? at,
     reopened: holds(slotsOf(before), slot),
+    ...slot,
   }));
 }
 
