@@ -34,6 +34,7 @@ it.each([
   ['an archive that understates its size', understatedZip, 400, 'damaged'],
   ['a CSV over 20 MB', () => GOOD.padEnd(20 * MEGABYTE, '\n'), 413, '20 MB'],
   ['an archive that unpacks to over 20 MB', () => zipOf(GOOD.padEnd(7 * MEGABYTE, '\n'), 3), 413, '20 MB when unpacked'],
+  ['a row over 1 MB', () => `${GOOD}task${','.repeat(2 * MEGABYTE)}`, 413, 'line 4'],
   ['an archive of too many files', () => zipOf('', 2001), 413, '2,000'],
   ['too many tasks', () => `TYPE,CONTENT\n${'task,A\n'.repeat(100_001)}`, 413, '100,000'],
   ['too many checklist items', () => tickTickCsv([{ 'Title': 'A', 'Is Check list': 'Y', 'Content': '▫A'.repeat(100_000) }]), 413, '100,000'],

@@ -29,6 +29,7 @@ const SAVED_AGAIN = {
   'a title above the header': file => `sep=,\nMy tasks,,\n${file()}`,
   'CRLF': file => file().replaceAll('\n', '\r\n'),
   'no empty cells at the ends of rows': file => file().replace(/,{2,}$/gm, ''),
+  'empty cells past the last column': withHeader(line => `${line}\n${'"",'.repeat(40)}`),
   'TRUE and rounded numbers': file => file().replaceAll('true', 'TRUE').replaceAll('false', 'ЛОЖЬ').replaceAll('1099511627776', '1.09951E+12'),
   'whole numbers as 2.0': file => file().replace(/(?<=,\d)(?=,)/g, '.0'),
   'a row of totals': file => `${file()}Total,,,,,,,,,,,5\n`,

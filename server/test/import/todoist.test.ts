@@ -56,6 +56,7 @@ it('says which dates it guessed or could not read, and keeps their words', async
     { CONTENT: 'No day', DATE: 'every month' },
     { CONTENT: 'German', DATE: 'jeden Montag 9:00' },
     { CONTENT: 'No such day', DATE: '2027-02-30' },
+    { CONTENT: 'Midnight', DATE: '2027-04-01 24:00' },
     { CONTENT: 'Both', DATE: '2027-04-01', DEADLINE: '2027-04-09' },
     { CONTENT: 'Deadline alone', DEADLINE: '2027-04-09' },
     { CONTENT: 'Abroad', DATE: '2027-04-01 10:00', TIMEZONE: 'Europe/Lisbon' },
@@ -67,6 +68,7 @@ it('says which dates it guessed or could not read, and keeps their words', async
     ['2027-03-10', 'Date: every month'],
     [null, 'Date: jeden Montag 9:00'],
     [null, 'Date: 2027-02-30'],
+    ['2027-04-02', ''],
     ['2027-04-01', 'Deadline: 2027-04-09'],
     ['2027-04-09', ''],
     ['2027-04-01', 'Time zone: Europe/Lisbon'],
@@ -129,6 +131,15 @@ it('loses nothing of text that is too long', async () => {
   expect(tasks.slice(1, 4).map(task => task.notes).join('')).toBe(notes);
   expect(tasks[4]).toMatchObject({ title: 'Untitled', notes: 'No title' });
   expect(Object.keys(notices)).toEqual(['long_title', 'long_notes', 'long_tag', 'long_list_name', 'untitled']);
+});
+
+it.each([
+  [encodeURIComponent('Робота [123].csv'), 'Робота'],
+  ['На 100% готово.csv', 'На 100% готово'],
+  ['Agent %007.csv', 'Agent 7'],
+  ['Trip (2027).csv', 'Trip (2027)'],
+])('names the list of %s %s', async (name, list) => {
+  expect((await importInto(await world.signIn(), todoistCsv([{ CONTENT: 'One' }]), name)).tasks).toMatchObject([{ list }]);
 });
 
 it('reads a backup, with a list for each project', async () => {

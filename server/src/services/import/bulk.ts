@@ -1,14 +1,18 @@
 // Helpers for going through files of a hundred thousand rows.
 import { setImmediate } from 'node:timers/promises';
 
-const ITEMS_A_TURN = 1000;
+const TURN_MS = 20;
 
 /** `map` that lets other requests have their turn now and then. */
 export async function inTurns<Item, Result>(items: readonly Item[], work: (item: Item) => Result): Promise<Result[]> {
   const results: Result[] = [];
+  let turnStart = performance.now();
   for (const item of items) {
-    if (results.push(work(item)) % ITEMS_A_TURN === 0)
+    results.push(work(item));
+    if (performance.now() - turnStart > TURN_MS) {
       await setImmediate();
+      turnStart = performance.now();
+    }
   }
   return results;
 }

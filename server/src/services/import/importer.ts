@@ -13,19 +13,16 @@ import { signedOut } from '../auth/sessions';
 import { writePlanner } from '../sync/write-planner';
 import { additionsTo, preferenceEdits } from './additions';
 import { readFile } from './read-file';
-import { FILE_LIMITS, FileRefused, MEGABYTE } from './refusal';
+import { FILE_LIMITS, FileRefused } from './refusal';
 import { reportOn } from './report';
 import { receive } from './upload';
+import { WaitingRoom } from './waiting-room';
 import { labelsIn, refusalIn } from './wording';
 
-/** Of the files that one process is receiving or has waiting. No user can take up all the room. */
-const BYTES_A_USER = (FILE_LIMITS.backupMegabytes + FILE_LIMITS.megabytes) * MEGABYTE;
-const BYTES_IN_ALL = 2 * BYTES_A_USER;
 /** Other requests get their turn between these. */
 const EDITS_A_TURN = 10_000;
 
 type ImportRequest = { userId: string; upload: Upload | undefined; preview: boolean };
-type HeldFile = { userId: string; bytes: number };
 
 /** Thrown to leave a write before it saves anything. */
 class Previewed extends Error {
@@ -76,30 +73,16 @@ async function importFile(deps: Deps, reader: Reader, { file, preview }: { file:
   });
 }
 
-function checkRoom(held: HeldFile[], userId: string): void {
-  const sizeOf = (files: HeldFile[]): number => files.reduce((sum, file) => sum + file.bytes, 0);
-  if (sizeOf(held) > BYTES_IN_ALL || sizeOf(held.filter(file => file.userId === userId)) > BYTES_A_USER)
-    throw new FileRefused('busy');
-}
-
-/** Files are received side by side and imported one at a time, which bounds the memory that they take. */
 export function createImporter(deps: Deps): (request: ImportRequest) => Promise<ImportReport> {
-  const held = new Set<HeldFile>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const room = new WaitingRoom();
   return async ({ userId, upload, preview }) => {
     const reader = await readerOf(deps, userId);
-    const own = { userId, bytes: 0 };
-    held.add(own);
+    const place = room.enter(userId);
     try {
       if (!upload)
         throw new FileRefused('missing');
-      const file = await receive(upload, (bytes) => {
-        own.bytes = bytes;
-        checkRoom([...held], userId);
-      });
-      const turn = queue.then(() => importFile(deps, reader, { file, preview }));
-      queue = turn.catch(() => {});
-      return await turn;
+      const file = await receive(upload, bytes => room.hold(place, bytes));
+      return await room.inTurn(place, () => importFile(deps, reader, { file, preview }));
     }
     catch (error) {
       if (error instanceof Previewed)
@@ -110,7 +93,7 @@ export function createImporter(deps: Deps): (request: ImportRequest) => Promise<
       throw new Refusal(status, 'import_refused', refusalIn(deps.translator('en'), error)).with({ reason: refusalIn(deps.translator(reader.language), error) });
     }
     finally {
-      held.delete(own);
+      room.leave(place);
     }
   };
 }

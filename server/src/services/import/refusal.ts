@@ -8,6 +8,7 @@ export const FILE_LIMITS = {
   megabytes: 20,
   unpackedMegabytes: 20,
   backupMegabytes: 256,
+  rowMegabytes: 1,
   files: 2000,
   tasks: LIMITS.tasksPerAccount,
   records: 500_000,

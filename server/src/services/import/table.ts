@@ -3,7 +3,7 @@ import { Buffer } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
-import { checkLimit, FileRefused } from './refusal';
+import { checkLimit, FILE_LIMITS, FileRefused, MEGABYTE } from './refusal';
 import { textOf } from './upload';
 
 /** A header is known by the columns that it needs. With only its telltale one, it is known to have lost a column. */
@@ -14,7 +14,7 @@ const FORMATS = [
 const DELIMITERS = [',', ';', '\t', '|'];
 /** TickTick puts a legend above the header, and people put titles there. */
 const HEADER_WITHIN = 8192;
-const PIECE_BYTES = 65_536;
+const PIECE_BYTES = 16_384;
 
 /** Gives the trimmed cell of a column, which is named by its letters alone: `duedate` for "Due Date". */
 export type Row = (column: string) => string;
@@ -67,14 +67,17 @@ export async function readTable(file: NamedFile, seen: { records: number; tasks:
     skip_empty_lines: true,
     relax_quotes: true,
     relax_column_count: true,
+    // Whatever follows the last column is one cell, so that a row of nothing but delimiters has a size too.
+    ignore_last_delimiters: columns.length + 1,
+    max_record_size: FILE_LIMITS.rowMegabytes * MEGABYTE,
     ltrim: delimiter !== '\t',
     on_record(cells: string[], { lines }) {
       checkLimit('records', ++seen.records);
       // A stray delimiter moves every later cell into the wrong column.
-      if (cells.slice(columns.length).some(cell => cell.trim()))
+      if (/[^\s",;|]/.test(cells[columns.length] ?? ''))
         throw new FileRefused('extraCells', { name: file.name, line: lineOf(lines) });
       const row: Row = column => cells[places.get(column) ?? cells.length]?.trim() ?? '';
-      if (cells.some(cell => cell.trim())) {
+      if (cells.slice(0, columns.length).some(cell => cell.trim())) {
         checkLimit('tasks', seen.tasks += Number(source === 'ticktick' || row('type') === 'task'));
         rows.push(row);
       }
@@ -85,7 +88,10 @@ export async function readTable(file: NamedFile, seen: { records: number; tasks:
     await Readable.from(inPieces(Buffer.from(text.slice(start)))).pipe(parser).toArray();
   }
   catch (error) {
-    throw error instanceof CsvError ? new FileRefused('damagedCsv', { name: file.name, line: lineOf(error.lines) }) : error;
+    if (!(error instanceof CsvError))
+      throw error;
+    const reason = error.code === 'CSV_MAX_RECORD_SIZE' ? 'rowMegabytes' : 'damagedCsv';
+    throw new FileRefused(reason, { name: file.name, line: lineOf(error.lines), limit: FILE_LIMITS.rowMegabytes });
   }
   return { source, name: file.name, rows };
 }

@@ -27,6 +27,8 @@ function spelledOut(words: string): string {
 
 /** Quick Add takes "4 Jan" for the next one, but in an export a day that has passed this year is overdue. */
 function withLikelyYear(date: TodoistDate, words: string, reader: Reader): TodoistDate {
+  if (Date.parse(date.dueDate) < reader.now.getTime() + HALF_A_YEAR_MS)
+    return date;
   const past = parseQuickAdd(words, { ...reader, now: new Date(reader.now.getTime() - HALF_A_YEAR_MS) }).dueDate;
   if (past === null || past !== plusMonths(date.dueDate, -12))
     return date;

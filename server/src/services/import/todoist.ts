@@ -15,7 +15,7 @@ import { numberIn } from './table';
 import { todoistDateReader } from './todoist-dates';
 import { knownZone } from './written-dates';
 
-const LABEL = /(?:^|\s)@(\S+)/g;
+const LABEL = /(?:^|\s)@\S+/g;
 const PRIORITIES = new Map<number, Priority>([[1, 1], [2, 2], [3, 3], [4, 0], [0, 0]]);
 const attachmentSchema = z.object({ file_name: z.string(), title: z.string(), file_url: z.string(), url: z.string() }).partial();
 
@@ -23,7 +23,7 @@ type Context = Reader & { readDate: TodoistDateReader; readZone: (name: string) 
 
 /** `Name [id].csv`, perhaps in a folder or numbered by a browser's second download. */
 function projectName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1).replace(/(?: ?\[\w+\])?(?: ?\(\d\d?\))?(?:\.(?:csv|tsv|txt))?$/i, '').normalize('NFC');
+  return path.slice(path.lastIndexOf('/') + 1).replace(/(?: ?\[\w+\])?(?: ?\(\d\d?\))?(?:\.(?:csv|tsv|txt))?$/i, '').replaceAll('\0', '').normalize('NFC');
 }
 
 function setDeadline(task: DraftTask, row: Row, context: Context): void {
@@ -49,7 +49,7 @@ function readTask(row: Row, list: DraftList, context: Context): DraftTask {
   const task = draftTask(list, content.replace(LABEL, '').trim() || content, {
     identity: row('date'),
     notes: [row('description')],
-    tags: [...content.matchAll(LABEL)].map(([, name = '']) => name),
+    tags: [...new Set(content.match(LABEL))].map(label => label.trim().slice(1)),
     fields: { priority },
   });
   setDeadline(task, row, context);

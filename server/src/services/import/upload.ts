@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { Buffer } from 'node:buffer';
+import { unescape } from 'node:querystring';
 import { checkLimit, FileRefused, MEGABYTE } from './refusal';
 
 export type Upload = { filename: string; file: Readable };
@@ -36,5 +37,6 @@ export async function receive({ filename, file }: Upload, onGrowth: (bytes: numb
     file.resume();
     throw error instanceof FileRefused ? error : new FileRefused('missing');
   }
-  return { name: filename, bytes: Buffer.concat(pieces) };
+  // React Native percent-encodes the name. Only escapes go to `unescape`, which garbles Cyrillic beside a bare `%`.
+  return { name: filename.replace(/(?:%[\dA-F]{2})+/g, escapes => unescape(escapes)), bytes: Buffer.concat(pieces) };
 }

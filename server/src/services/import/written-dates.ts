@@ -32,7 +32,9 @@ function withClock(day: Day, text: string, guessed: boolean): WrittenDate | null
   const hour = half ? Number(hours) % 12 + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hours);
   const time = `${twoDigits(hour)}:${minutes}`;
   const at = new Date(`${day}T${time}:${seconds}${offset && /\d/.test(offset) ? `${offset.slice(0, 3)}:${offset.slice(-2)}` : 'Z'}`);
-  if ((text && !clock) || Number.isNaN(at.getTime()) || !daySchema.safeParse(day).success)
+  // A year short of Pora's range at each end, so that no change of zone can carry a date out of it.
+  const isDay = day > '1901' && day < '2199' && daySchema.safeParse(day).success;
+  if ((text && !clock) || !isDay || hour > 23 || Number.isNaN(at.getTime()))
     return null;
   return { day, time: clock ? time : null, at, hasOffset: offset !== undefined, guessed };
 }
