@@ -5,6 +5,7 @@ import type { Tone } from './tones';
 import { Text, TextInput } from 'react-native';
 import { typography } from './text';
 import { TONES } from './tones';
+import { useAutoFocus } from './use-auto-focus';
 
 /** A run of the text, tinted if it has a tone. The runs in order spell the value. */
 export type Run = { text: string; start: number; tone?: Tone };
@@ -22,6 +23,7 @@ export type GrowingInputProps = Pick<TextInputProps, 'autoFocus' | 'placeholder'
 
 /** A borderless field that is as tall as its text. */
 export function GrowingInput({ label, value, runs, variant, onSubmit, ...props }: GrowingInputProps): ReactNode {
+  const focus = useAutoFocus(props);
   return (
     <TextInput
       multiline
@@ -30,10 +32,13 @@ export function GrowingInput({ label, value, runs, variant, onSubmit, ...props }
       value={runs ? undefined : value}
       submitBehavior={onSubmit ? 'submit' : 'newline'}
       returnKeyType={onSubmit ? 'done' : 'default'}
+      maxFontSizeMultiplier={2}
       placeholderTextColorClassName="accent-muted"
+      cursorColorClassName="accent-action"
       className={`min-h-11 px-0 py-2.5 text-ink ${typography({ variant })}`}
       onSubmitEditing={() => onSubmit?.()}
       {...props}
+      {...focus}
     >
       {runs?.map(({ text, start, tone }) => <Text key={start} className={tone && `${TONES[tone].text} ${TONES[tone].soft}`}>{text}</Text>)}
     </TextInput>
