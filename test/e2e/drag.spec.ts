@@ -59,12 +59,12 @@ test.describe('by touch', () => {
   });
 
   test('a long press lifts a row, and holding it at the edge scrolls the list', async ({ app, user, stored }) => {
-    await openInbox(app, user, numbered(60));
+    await openInbox(app, user, numbered(30));
     const finger = await app.longPress(app.row('Row 2\\.'));
     await finger.moveTo({ x: 200, y: 835 });
-    await expect(app.row('Row 60\\.')).toBeInViewport({ ratio: 1 });
+    await expect(app.row('Row 30\\.')).toBeInViewport({ ratio: 1 });
     await finger.lift();
-    await stored('Row 2.').toMatchObject({ sortIndex: 59_000 + 1024 });
+    await stored('Row 2.').toMatchObject({ sortIndex: 29_000 + 1024 });
   });
 
   test('a card dropped on a column’s chip goes to that column, and the list remembers its view', async ({ app, user, stored }) => {

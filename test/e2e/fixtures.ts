@@ -61,7 +61,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await page.goto('/');
     await provide(new App(page));
   },
-  travelTo: ({ world, context }, provide) => provide(async (time) => {
+  travelTo: ({ world, context, page }, provide) => provide(async (time) => {
+    // Time must not run out for a font that is still loading.
+    await page.evaluate(async () => void await document.fonts.ready);
     const ms = Date.parse(time) - world.clock.now().getTime();
     world.clock.set(time);
     await context.clock.fastForward(ms);

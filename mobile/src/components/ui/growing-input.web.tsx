@@ -1,3 +1,4 @@
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import type { GrowingInputProps } from './growing-input';
@@ -6,7 +7,12 @@ import { typography } from './text';
 import { TONES } from './tones';
 
 /** A textarea neither grows nor tints words, so a copy of the text under it gives it its height and colours. */
-export function GrowingInput({ label, value, runs, variant, onSubmit, ...props }: GrowingInputProps): ReactNode {
+export function GrowingInput({ label, value, runs, variant, onSubmit, ref, ...props }: GrowingInputProps): ReactNode {
+  const input = useRef<TextInput & HTMLTextAreaElement>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  // A textarea that opens with text would have its caret before that text.
+  useLayoutEffect(() => input.current?.setSelectionRange(input.current.value.length, input.current.value.length), []);
+
   const text = `py-2.5 ${typography({ variant })}`;
   const submitOnEnter = (event: TextInputKeyPressEvent): void => {
     const { key, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
@@ -24,6 +30,7 @@ export function GrowingInput({ label, value, runs, variant, onSubmit, ...props }
         {'\u200B'}
       </Text>
       <TextInput
+        ref={input}
         multiline
         aria-label={label}
         value={value}

@@ -1,3 +1,4 @@
+import { Pill } from '@/components/ui/chip';
 import type { ImportReport } from '@pora/core/model/import-report';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,9 @@ export function ReportView({ fileName, report }: { fileName: string; report: Imp
         <>
           <SectionLabel title={t('import.adjusted')} />
           <RowGroup>
-            {notices.map(({ code, message, examples }) => <InfoRow key={code} icon="information-circle-outline" tone="warn" label={message} detail={examples.join(' · ') || undefined} />)}
+            {notices.map(({ code, count, message, examples }) => (
+              <InfoRow key={code} icon="information-circle-outline" tone="warn" label={message} detail={examples.join(' · ') || undefined}><Pill label={String(count)} /></InfoRow>
+            ))}
           </RowGroup>
         </>
       )}

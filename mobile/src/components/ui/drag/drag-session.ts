@@ -3,8 +3,8 @@ import { tapFeedback } from '@/lib/haptics';
 import { useDrag } from './drag-state';
 import { boundsOf, findLanding, relativeTo, scrollAtEdges, zonesUnder } from './hit-test';
 
-/** Something picked up near an edge scrolls nothing until it has been moved this far. */
-const SCROLL_AFTER = 12;
+/** A shorter move is a tremor, not a change of direction. */
+const TURN = 12;
 const LONGEST_FRAME_MS = 50;
 
 export type DragSession = { moveTo: (pointer: Point) => void; finish: (dropped: boolean) => void };
@@ -16,7 +16,8 @@ export function startDrag({ scope, source, area, grabbedAt, placeCard }: Start):
   const origin = boundsOf(source.view);
   const grip = relativeTo(grabbedAt, origin);
   let pointer = grabbedAt;
-  let hasMoved = false;
+  const heading = { x: 0, y: 0 };
+  const turnedAt = { ...grabbedAt };
   let frame = 0;
   let lastFrameAt: number | undefined;
 
@@ -26,8 +27,7 @@ export function startDrag({ scope, source, area, grabbedAt, placeCard }: Start):
     const found = findLanding(hits, { id: source.id, pointer, card });
     placeCard(relativeTo(card, area));
     useDrag.setState({ landing: found && { ...found, marker: relativeTo(found.marker, area) } });
-    if (hasMoved)
-      scrollAtEdges(hits, pointer, elapsedMs);
+    scrollAtEdges(hits, { pointer, heading }, elapsedMs);
   }
 
   function onFrame(time: number): void {
@@ -44,7 +44,10 @@ export function startDrag({ scope, source, area, grabbedAt, placeCard }: Start):
   return {
     moveTo(next) {
       pointer = next;
-      hasMoved ||= Math.hypot(next.x - grabbedAt.x, next.y - grabbedAt.y) > SCROLL_AFTER;
+      for (const axis of ['x', 'y'] as const) {
+        if (Math.abs(next[axis] - turnedAt[axis]) > TURN)
+          [heading[axis], turnedAt[axis]] = [next[axis] - turnedAt[axis], next[axis]];
+      }
     },
     finish(dropped) {
       cancelAnimationFrame(frame);

@@ -37,14 +37,15 @@ export function findLanding(hits: Hit[], { id, pointer, card }: { id: string; po
   return undefined;
 }
 
-export function scrollAtEdges(hits: Hit[], pointer: Point, elapsedMs: number): void {
+/** Only at an edge that the pointer was heading for: one that it starts at or comes in across scrolls nothing. */
+export function scrollAtEdges(hits: Hit[], { pointer, heading }: { pointer: Point; heading: Point }, elapsedMs: number): void {
   for (const { zone: { scroll }, bounds } of hits) {
     if (!scroll)
       continue;
     const position = relativeTo(pointer, bounds)[scroll.axis];
     const length = scroll.axis === 'x' ? bounds.width : bounds.height;
     const depth = Math.max(0, position - (length - EDGE)) - Math.max(0, EDGE - position);
-    if (depth !== 0)
+    if (depth * heading[scroll.axis] > 0)
       scroll.by(Math.round(depth / EDGE * TOP_SPEED * elapsedMs));
   }
 }
