@@ -41,20 +41,40 @@ function opensAsDeadline({ tokens }: Reader, { from, to, lead, facts }: Piece): 
   return (first.kind === 'digits' && to === from + 1) || (lead !== undefined && facts.clock !== undefined) || means(first, 'in', 'inPeriod');
 }
 
+/** So plainly tied to the next word that no deadline beside it changes that: "on the 2nd floor", "в 5 отделении". */
+function isTiedToNext(reader: Reader, { facts, lead, from }: Piece): boolean {
+  const next = reader.peek();
+  if (reader.atMeasure() || reader.sees('and', 'or') || (facts.day ?? facts.end)?.pattern?.unit === 'monthly')
+    return true;
+  const isOrdinal = reader.follows('ending') || reader.follows('ordinal');
+  if (reader.followsEnglish(from + 1))
+    return lead === 'for' || isOrdinal || (isCapitalised(next) && [1, 2].some(offset => means(reader.peek(offset), 'streetEnd')));
+  return (lead === 'for' && isOrdinal) || (!isCapitalised(next) && COUNTED_NOUN.test(next?.key ?? ''));
+}
+
+/** Ukrainian "о" only ever means "at", and a number cannot count a name: "позвонить в 5 Саше". */
+function isPlainHour(reader: Reader, { facts, from }: Piece): boolean {
+  return facts.clock !== undefined && !reader.followsEnglish(from + 1)
+    && (isCapitalised(reader.peek()) || (reader.setting.language === 'uk' && means(reader.tokens[from], 'atOnly')));
+}
+
 /** "Sunday roast", "look at 5 flats", "на 2-го учня". */
 function belongsToWordAfter(reader: Reader, piece: Piece, phrase: Piece[]): boolean {
   reader.at = piece.to;
   if (piece.certainty === SURE || reader.atBoundary())
     return false;
-  const next = reader.peek();
-  if (piece.certainty === WEAK || reader.atMeasure() || reader.sees('and', 'or') || (!isCapitalised(next) && COUNTED_NOUN.test(next?.key ?? '')))
+  if (piece.certainty === WEAK || isTiedToNext(reader, piece))
     return true;
   const isBackedUp = phrase.length > 1
     && phrase.some(each => each.certainty === SURE || each.facts.clock !== undefined || startsSentence(reader.tokens, each.from));
-  // Ukrainian "о" only ever means "at", and a number cannot count a name: "позвонить в 5 Саше".
-  const isHour = piece.facts.clock && !reader.followsEnglish(piece.from + 1)
-    && (isCapitalised(next) || (reader.setting.language === 'uk' && means(reader.tokens[piece.from], 'atOnly')));
-  return !isBackedUp && !isHour && !opensAsDeadline(reader, piece);
+  return !isBackedUp && !isPlainHour(reader, piece) && !opensAsDeadline(reader, piece);
+}
+
+/** "Dinner with Sam at 7", but not "Party supplies at 10". */
+export function isEveningEvent(tokens: readonly Token[]): boolean {
+  const event = tokens[0]?.entries.find(entry => entry.sense === 'eveningEvent');
+  const next = event && tokens[event.keys.length];
+  return next !== undefined && (next.kind !== 'word' || next.entries.length > 0);
 }
 
 /** What is left of a run of pieces once those that are ordinary words of the title are dropped. */
@@ -64,8 +84,9 @@ export function inContext(reader: Reader, run: Piece[]): Piece[] {
     return [];
   const phrase = [...run];
   if (belongsToWordBefore(reader, first)) {
-    // The time of a day that is no deadline is none either.
-    if ((first.facts.day ?? first.facts.week) && !reader.follows('determiner'))
+    // The time of a day that is no deadline is none either, and the same goes for the length of a repeat.
+    const { lasting, fromDone } = factsOf(run);
+    if (((first.facts.day ?? first.facts.week) && !reader.follows('determiner')) || lasting || fromDone)
       return [];
     phrase.shift();
   }

@@ -6,13 +6,14 @@ import type { QuickAddOptions, QuickAddResult } from './types';
 import { toTagName } from '../tasks/tags';
 import { MINUTE_MS } from '../time/days';
 import { wallClock } from '../time/zone';
+import { isEveningEvent } from './context';
 import { factsOf, repeats } from './grammar/facts';
 import { Reader } from './grammar/reader';
 import { guessLanguage } from './lexicon';
 import { findPhrases } from './phrases';
 import { endsRepeat, scheduleOf } from './schedule';
 import { matchesOf, takeFillers, titleOf } from './title';
-import { means, tokenize } from './tokens';
+import { tokenize } from './tokens';
 
 export type { Match, QuickAddOptions, QuickAddResult, TextRange } from './types';
 
@@ -46,7 +47,7 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
 
   const phrases = findPhrases(reader);
   const facts = factsOf(phrases.flat());
-  const schedule = scheduleOf(facts, clock, means(tokens[0], 'eveningEvent'));
+  const schedule = scheduleOf(facts, clock, isEveningEvent(tokens));
   const priority = tokens.filter(token => token.kind === 'priority').at(-1);
 
   const taken: Taken = tokens.map(token => token.kind === 'tag' ? 'tag' : token === priority ? 'priority' : undefined);

@@ -1,12 +1,13 @@
 import type { Day, Time } from '../model/records';
-import type { Pattern, Repeat } from '../tasks/repeat-rule';
+import type { Repeat } from '../tasks/repeat-rule';
 import type { WallClock } from '../time/zone';
-import type { Facts, NamedDay } from './grammar/facts';
+import type { Facts } from './grammar/facts';
+import { patternFrom } from '../tasks/repeat-choices';
 import { anchored, firstOccurrence } from '../tasks/repeat-dates';
 import { formatRepeat } from '../tasks/repeat-rule';
-import { minutesOf, partsOf, plusDays, timeFrom, weekdayOf, weekStart } from '../time/days';
+import { minutesOf, partsOf, plusDays, timeFrom, weekStart } from '../time/days';
 import { minutesIn, WHOLE_DAY } from './day-parts';
-import { repeats } from './grammar/facts';
+import { fillsCycle, repeats } from './grammar/facts';
 import { plusSpan } from './grammar/spans';
 
 type Schedule = { dueDate: Day | null; dueTime: Time | null; repeatRule: string | null };
@@ -14,28 +15,9 @@ type Schedule = { dueDate: Day | null; dueTime: Time | null; repeatRule: string 
 const DAWN = 5 * 60;
 const STORABLE_DAY = /^(?:19|20|21)\d\d-/;
 
-/** Whether the day tells on which days the repeat falls, as in "monthly by the 10th", rather than bounding it. */
-function fillsCycle({ cycle, pattern }: Facts, named: NamedDay | undefined): boolean {
-  return !pattern && cycle !== undefined && named?.pattern?.unit === cycle.unit;
-}
-
 /** Whether the day after "until" ends a repeat. Otherwise it is the deadline. */
 export function endsRepeat(facts: Facts): boolean {
   return repeats(facts) && (facts.day !== undefined || !fillsCycle(facts, facts.end));
-}
-
-function patternThrough(day: Day, unit: Pattern['unit']): Pattern {
-  const { month, date } = partsOf(day);
-  switch (unit) {
-    case 'daily':
-      return { unit };
-    case 'weekly':
-      return { unit, weekdays: [weekdayOf(day)] };
-    case 'monthly':
-      return { unit, on: date };
-    case 'yearly':
-      return { unit, on: { month, date } };
-  }
 }
 
 function lastDay(facts: Facts, first: Day): Day | null {
@@ -49,7 +31,7 @@ function series(facts: Facts, today: Day, soonest: Day): { first: Day; repeat: R
   const { cycle } = facts;
   const named = endsRepeat(facts) ? facts.day : facts.end;
   const [filling, start] = fillsCycle(facts, named) ? [named?.pattern, undefined] : [undefined, named?.day];
-  const pattern = facts.pattern ?? filling ?? patternThrough(start ?? today, cycle?.unit ?? 'daily');
+  const pattern = facts.pattern ?? filling ?? patternFrom(cycle?.unit ?? 'daily', start ?? today);
   const first = firstOccurrence(pattern, start ?? soonest);
   const repeat: Repeat = {
     // A yearly rule takes its day from the deadline, unless that would lose 29 February.

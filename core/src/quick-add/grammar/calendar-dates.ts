@@ -1,6 +1,7 @@
+import type { MonthDay } from '../../tasks/repeat-choices';
 import type { Lead } from '../lexicon/senses';
 import type { Certainty, FoundDay } from './facts';
-import type { Month, PlaceInMonth } from './months';
+import type { Month } from './months';
 import type { Reader } from './reader';
 import { plusDays, weekdayOf } from '../../time/days';
 import { GENITIVE, NOT_GENITIVE } from '../lexicon';
@@ -40,7 +41,7 @@ function certaintyOfMonth(reader: Reader, lead?: Lead): Certainty {
 }
 
 /** A day that does not exist, such as 30 February, stays in the title whole. */
-function found(reader: Reader, { month, on }: { month: Month; on: PlaceInMonth }, certainty: Certainty): FoundDay {
+function found(reader: Reader, { month, on }: { month: Month; on: MonthDay }, certainty: Certainty): FoundDay {
   const day = dayIn(reader, month, on);
   return day ? { ...day, certainty } : { day: month.first, certainty: NEVER };
 }
@@ -111,12 +112,12 @@ function monthAfterPlace(reader: Reader): Month | undefined {
   return reader.attempt(namedMonth) ?? relativeMonth(reader);
 }
 
-function placeInMonth(reader: Reader): PlaceInMonth | undefined {
+function placeInMonth(reader: Reader): MonthDay | undefined {
   const edge = reader.value('edge');
   if (edge)
     return EDGES[edge];
   const nth = reader.take('last') ? -1 : ordinal(reader, 'ordinal');
-  if (!within(nth, -1, 31))
+  if (!nth || nth > 31)
     return undefined;
   if (reader.takeValue('unit', 'day') || reader.take('dateWord'))
     return nth === -1 ? 'last' : nth;

@@ -1,9 +1,10 @@
 import type { Lead } from '../lexicon/senses';
 import type { Finding, FoundDay } from './facts';
 import type { Reader } from './reader';
-import { plusMonths, weekdayOf } from '../../time/days';
+import { firstOccurrence } from '../../tasks/repeat-dates';
+import { monthStart, plusMonths, weekdayOf } from '../../time/days';
 import { besideRepeat, calendarDate } from './calendar-dates';
-import { isWeekday, LIKELY, NEVER, repeats, SURE } from './facts';
+import { fillsCycle, isWeekday, LIKELY, NEVER, repeats, SURE } from './facts';
 import { dayIn, namedMonth } from './months';
 import { DASHES } from './reader';
 import { relativeDay } from './relative-days';
@@ -14,6 +15,12 @@ function oneDay(reader: Reader, lead?: Lead): FoundDay | undefined {
   return reader.best([calendarDate, relativeDay], lead);
 }
 
+/** "Next month on the 20th", "наступного року 5 травня". */
+function withinPeriod({ day, period }: FoundDay, { pattern, certainty }: FoundDay): FoundDay | undefined {
+  const start = period === 'month' ? monthStart(day) : `${day.slice(0, 4)}-01-01`;
+  return pattern?.unit === `${period}ly` ? { day: firstOccurrence(pattern, start), certainty } : undefined;
+}
+
 /** One day said in two ways: "Fri, 12 Mar", "Monday the 15th", "завтра, 11 березня", "15 марта (пн)". */
 function restated(reader: Reader, first: FoundDay): FoundDay | undefined {
   const inBrackets = reader.sign('(');
@@ -21,12 +28,17 @@ function restated(reader: Reader, first: FoundDay): FoundDay | undefined {
   const lead = reader.take('on')?.sense;
   const couldBeTime = /^\d\d?\.\d\d$/.test(reader.peek()?.key ?? '');
   const second = oneDay(reader, lead);
-  if (!second || first.standsForWeek || second.standsForWeek || (inBrackets && !reader.sign(')')))
+  if (!second || first.period === 'week' || second.period || (inBrackets && !reader.sign(')')))
     return undefined;
+  if (first.period)
+    return withinPeriod(first, second);
   if (isWeekday(first) === isWeekday(second))
     return first.day === second.day ? { day: first.day, certainty: SURE } : undefined;
   const [weekday, date] = isWeekday(first) ? [first, second] : [second, first];
   const hasMonth = date.pattern?.unit !== 'monthly';
+  // "У п’ятницю 2-ге завдання".
+  if (date.certainty !== SURE && date.day !== weekday.day && !reader.atBoundary())
+    return undefined;
   const day = [date.day, ...hasMonth ? [] : [plusMonths(date.day, 1)]].find(each => weekdayOf(each) === weekdayOf(weekday.day));
   if (day)
     return { day, certainty: SURE };
@@ -59,13 +71,15 @@ function dayAfter(reader: Reader, lead?: Lead): Finding | undefined {
   const first = oneDay(reader, lead) ?? (lead === 'until' || lead === 'from' ? wholeMonth(reader) : undefined);
   if (!first)
     return undefined;
-  const { certainty, standsForWeek, ...named } = reader.attempt(() => restated(reader, first)) ?? first;
+  const { certainty, period, ...named } = reader.attempt(() => restated(reader, first)) ?? first;
   const isRange = !repeats(reader.known) && (lead === 'from' || !reader.sees('through')) && reader.attempt(() => rangeEnd(reader, first));
   // "Notes from Monday" and "move it from Monday to Friday" name no deadline.
   if (preposition?.doubtful && !(isRange && !isWeekday(first)) && !besideRepeat(reader))
     return undefined;
   reader.take('exactly', () => !reader.sees('at') || lead === 'by');
-  return { facts: { [lead === 'until' ? 'end' : standsForWeek ? 'week' : 'day']: named }, certainty, lead };
+  if (lead !== 'from' && fillsCycle(reader.known, named))
+    return { facts: { pattern: named.pattern }, certainty, lead };
+  return { facts: { [lead === 'until' ? 'end' : period === 'week' ? 'week' : 'day']: named }, certainty, lead };
 }
 
 const AFTER_EACH_LEAD = [...LEADS.map(lead => (reader: Reader) => dayAfter(reader, lead)), dayAfter];

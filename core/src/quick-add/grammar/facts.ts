@@ -1,6 +1,6 @@
 import type { Day } from '../../model/records';
 import type { Pattern } from '../../tasks/repeat-rule';
-import type { DayPart, Lead } from '../lexicon/senses';
+import type { DayPart, Lead, Unit } from '../lexicon/senses';
 
 /** Reads like a date but is known to be none, so no part of it is tried again. */
 export const NEVER = 0;
@@ -13,7 +13,8 @@ export type Certainty = typeof NEVER | typeof WEAK | typeof LIKELY | typeof SURE
 
 /** `pattern` is how the day would recur: "the 20th" is also the 20th of every month. */
 export type NamedDay = { day: Day; pattern?: Pattern };
-export type FoundDay = NamedDay & { certainty: Certainty; standsForWeek?: boolean };
+/** `period` is set when the day only stands for a whole week, month or year. */
+export type FoundDay = NamedDay & { certainty: Certainty; period?: Unit };
 /** Minutes from midnight. Unless `exact`, they may mean either half of the day. */
 export type Clock = { minutes: number; exact: boolean };
 export type FoundClock = Clock & { certainty: Certainty };
@@ -45,6 +46,11 @@ export const isWeekday = (named: NamedDay | undefined): boolean => named?.patter
 export const factsOf = (pieces: Piece[]): Facts => Object.assign({}, ...pieces.map(piece => piece.facts));
 /** "For Friday" and "from Friday" are often part of the title; the other prepositions announce a deadline. */
 export const isFirm = (lead: Lead | undefined): boolean => lead !== undefined && lead !== 'for' && lead !== 'from';
+
+/** Whether the day tells on which days the repeat falls, as in "monthly by the 10th", rather than bounding it. */
+export function fillsCycle({ cycle, pattern }: Facts, named: NamedDay | undefined): boolean {
+  return !pattern && cycle !== undefined && named?.pattern?.unit === cycle.unit;
+}
 
 export function clash(known: Facts, more: Facts): boolean {
   const both = { ...known, ...more };

@@ -1,4 +1,5 @@
 import type { Day } from '../../model/records';
+import type { MonthDay } from '../../tasks/repeat-choices';
 import type { Pattern } from '../../tasks/repeat-rule';
 import type { NamedDay } from './facts';
 import type { Reader } from './reader';
@@ -6,7 +7,6 @@ import { firstOccurrence } from '../../tasks/repeat-dates';
 import { dayFrom, monthStart, partsOf, plusMonths } from '../../time/days';
 import { cardinal, ordinal, within } from './numbers';
 
-export type PlaceInMonth = Extract<Pattern, { unit: 'monthly' }>['on'];
 /** A month, and how many months on to look if the day has passed in it: 12 for "May", 0 for "May 2027". */
 export type Month = { first: Day; step: 0 | 1 | 12 };
 
@@ -52,7 +52,7 @@ export function relativeMonth(reader: Reader): Month | undefined {
 }
 
 /** The next such day, today included, or nothing if the month has no such day. */
-export function dayIn(reader: Reader, { first, step }: Month, on: PlaceInMonth): NamedDay | undefined {
+export function dayIn(reader: Reader, { first, step }: Month, on: MonthDay): NamedDay | undefined {
   const monthly: Pattern = { unit: 'monthly', on };
   for (let steps = 0; steps <= (step && MOST_STEPS); steps++) {
     const day = firstOccurrence(monthly, plusMonths(first, steps * step));

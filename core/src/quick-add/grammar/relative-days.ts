@@ -86,14 +86,15 @@ function period(reader: Reader, lead?: Lead): FoundDay | undefined {
   const coming = day < today && edge !== 'end' && !which ? edgeOf(unit, edge, { today, ahead: 1 }) : notBefore(day, today);
   // In "meals for next week" and "спланировать следующую неделю" the period is the task's object.
   const saysWhen = named !== undefined || isFirm(lead) || (reader.followsEnglish() ? lead !== 'for' : lead === 'from' || reader.follows('whenCase'));
-  return { day: coming, standsForWeek: unit === 'week' && !named, certainty: !saysWhen ? NEVER : which || isFirm(lead) ? SURE : LIKELY };
+  return { day: coming, period: named ? undefined : unit, certainty: !saysWhen ? NEVER : which || isFirm(lead) ? SURE : LIKELY };
 }
 
 function daysAhead(reader: Reader): FoundDay | undefined {
   const length = spanAhead(reader);
   if (length?.minutes !== 0)
     return undefined;
-  return { day: plusSpan(reader.setting.today, length), standsForWeek: length.months + length.days % 7 === 0, certainty: length.certainty };
+  const unit = length.days === 0 ? 'month' : length.months + length.days % 7 === 0 ? 'week' : undefined;
+  return { day: plusSpan(reader.setting.today, length), period: unit, certainty: length.certainty };
 }
 
 /** "Two weeks from tomorrow", "a week on Friday". */

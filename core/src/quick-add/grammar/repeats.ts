@@ -109,16 +109,18 @@ function afterEvery(reader: Reader): Finding | undefined {
   return found && fromDone ? { ...found, facts: { ...found.facts, fromDone } } : found;
 }
 
-/** "Once a week", "раз на два тижні", but not "5 раз в день". */
+/** "Once a week", "раз на два тижні", "що три дні", but not "5 раз в день". */
 function afterOnce(reader: Reader): Finding | undefined {
   const isCounted = isNumeral(reader.peek(-1)) || reader.follows('amount');
-  return reader.take('once', entry => entry.language === 'en' || !isCounted) && everyUnit(reader);
+  const word = reader.take('once', entry => entry.doubtful ? isNumeral(reader.peek(1)) : entry.language === 'en' || !isCounted);
+  const found = word && everyUnit(reader);
+  return found && { ...found, certainty: word.doubtful ? LIKELY : SURE };
 }
 
 /** "Daily", "по вечерам", but not the adjective of "weekly report". */
 function adverb(reader: Reader): Finding | undefined {
   const word = reader.take('frequency') ?? reader.take('partEachDay');
-  const goesOn = isNumeral(reader.peek()) || reader.sees('weekday', 'leadingMonth', 'every', 'from', 'until', 'except');
+  const goesOn = isNumeral(reader.peek()) || reader.sees('weekday', 'leadingMonth', 'every', 'from', 'until', 'except', 'lasting');
   if (!word || (word.doubtful && !goesOn && (!reader.atBoundary() || reader.sees('verb'))))
     return undefined;
   return word.sense === 'frequency'

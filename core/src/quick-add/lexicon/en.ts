@@ -164,6 +164,7 @@ export const en: Lexicon = {
   product: `version, ver., v., build, python, node, java, php, ruby, perl, ubuntu, debian, linux, kernel, ios, ipados, macos,
     android, windows, react, angular, django, postgres, postgresql, typescript, firmware`,
   ratio: 'ratio, scale, aspect, score, pace, psalm, verse, timestamp',
+  streetEnd: 'street, st, road, rd, avenue, ave, lane, drive, square, boulevard, blvd, way',
   arithmetic: `increase, decrease, reduce, raise, lower, multiply, divide, count, scale, resize, rate, numbers, pages,
     chapters, exercises, questions, ages`,
   whether: 'if, whether',

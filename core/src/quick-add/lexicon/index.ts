@@ -88,7 +88,7 @@ export const isGrammar = ({ sense }: Entry): boolean => sense !== 'verb' && sens
 
 /** Ukrainian and Russian verbs, counted nouns and cases are known by their endings, not listed. */
 export const INFINITIVE = /(?:[аеиоуыя]ть|[аиіуяїйсз]ти)(?:ся|сь)?$/;
-export const COUNTED_NOUN = /..(?:[ая]х|ов|ів)$/;
+export const COUNTED_NOUN = /..(?:[ая]х|ов|ів|ии|ії|нні|ке|ці)$/;
 export const GENITIVE = /го$/;
 export const NOT_GENITIVE = /[бвгджзклмнпрстфхцчшщьиыіе]$/;
 export const PREFIX = /^(?:що|пів|пол)/;

@@ -61,6 +61,8 @@ type ContextWord
     | 'measure'
   /** The number after it is a reference, a version, a ratio, an address or an operand. */
     | 'label' | 'product' | 'ratio' | 'street' | 'arithmetic'
+  /** Ends an address that began with a number. */
+    | 'streetEnd'
   /** The capitalised word after it is a name: "кафе Пятница". */
     | 'named'
   /** The period after it is what it covers: "звіт за тиждень". */
