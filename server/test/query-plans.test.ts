@@ -1,10 +1,11 @@
 // PostgreSQL keeps a statement's plan, or a foreign key's, from when the table may have looked very different.
 import { expect, it } from 'vitest';
 import { benchEdits } from '../../test/bench/data';
+import { todayText } from '../src/services/messages/today-text';
 import { useWorld } from './use-world';
 
 const GROWING = ['tasks', 'task_tags', 'habit_checks', 'reminders'];
-const SYNC_STATEMENTS = '^(select_(wanted|page|named)|upsert|\\w+_account|\\w+_task_reminders)';
+const SYNC_STATEMENTS = '^(select_(wanted|page|named)|upsert|\\w+_account|\\w+_task_reminders|list_(overdue|due|habits)|count_completed|claim_)';
 
 const world = useWorld();
 const statements = new Map();
@@ -61,6 +62,7 @@ async function fillAccount(taskCount) {
   await user.add('habitCheck', { habitId: (await user.add('habit', { name: 'Walk' })).id, date: '2027-03-10' });
   await user.edit('task', task.id, { status: 'done' });
   await user.edit('task', task.id, { status: 'todo' });
+  await todayText(world.deps, user.id);
   const deletedAt = world.clock.now();
   const link = await user.add('taskTag', { taskId: task.id, tagId: [...user.planner.tag.keys()][0] });
   await user.edit('taskTag', link.id, { deletedAt });

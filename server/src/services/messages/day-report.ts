@@ -21,11 +21,16 @@ const isPresent = and(isOwned('task'), isNull(tasks.deletedAt));
 const isPast = sql`((${tasks.dueDate}, coalesce(${tasks.dueTime}, '24:00')) < (${sql.placeholder('day')}, ${sql.placeholder('time')}))`;
 
 function prepareList(db: Db, name: string, condition: SQL): { execute: (values: WallClock & { userId: string }) => Promise<ListedTask[]> } {
-  const { title, dueDate, dueTime, priority } = tasks;
-  return db.select({ title, dueDate, dueTime, priority, total: sql`count(*) over ()`.mapWith(Number) })
+  // Asking for this order makes PostgreSQL take the index that skips finished tasks, however small it thinks the account is.
+  const open = db.select()
     .from(tasks)
-    .where(and(isPresent, isNull(tasks.completedAt), lte(dueDate, sql.placeholder('day')), condition))
-    .orderBy(dueDate, dueTime, sql`nullif(${priority}, 0)`, tasks.sortIndex, tasks.id)
+    .where(and(isPresent, isNull(tasks.completedAt), lte(tasks.dueDate, sql.placeholder('day')), condition))
+    .orderBy(tasks.completedAt, tasks.dueDate)
+    .as('open');
+  const { title, dueDate, dueTime, priority } = open;
+  return db.select({ title, dueDate, dueTime, priority, total: sql`count(*) over ()`.mapWith(Number) })
+    .from(open)
+    .orderBy(dueDate, dueTime, sql`nullif(${priority}, 0)`, open.sortIndex, open.id)
     .limit(MOST_LISTED)
     .prepare(name);
 }
