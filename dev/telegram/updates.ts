@@ -13,7 +13,8 @@ export class Updates {
   private waiting: Update[] = [];
   private readonly events = new EventEmitter();
   private readonly closing = new AbortController();
-  private nextId = Math.floor(Date.now() / 1000);
+  /** From the clock, because the server remembers the ids of an earlier run. */
+  private nextId = Date.now();
   private polls = 0;
 
   add(content: Record<string, unknown>): void {
