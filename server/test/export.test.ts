@@ -85,16 +85,35 @@ it('holds no secret', async () => {
     expect(text).not.toContain(secret);
 });
 
-it('shows one moment, whatever is written while it is read', async () => {
-  const user = await accountWithEverything();
+/** Starts exports, and runs `meanwhile` in a transaction that holds them up half way. */
+async function heldUp(user, signals, meanwhile) {
   const writer = await world.deps.db.$client.connect();
   await writer.query('begin; lock table habit_checks');
-  const exported = user.call('GET /export');
-  await expect.poll(() => world.query(`select 1 from pg_locks where not granted and relation = 'habit_checks'::regclass`), { timeout: 20_000 }).not.toEqual([]);
-  await writer.query('delete from habit_checks where user_id = $1', [user.id]);
+  const replies = signals.map(signal => fetch(`${world.url}/export`, { signal, headers: { Authorization: `Bearer ${user.token}` } }).then(reply => reply.json(), () => null));
+  const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock' and query like '%as json from%'`;
+  await expect.poll(() => world.query(waiting), { timeout: 20_000 }).toHaveLength(signals.length);
+  await meanwhile(writer);
   await writer.query('commit');
   writer.release();
-  expect((await exported).body.habitChecks).toHaveLength(1);
+  return Promise.all(replies);
+}
+
+it('shows one moment, whatever is written while it is read', async () => {
+  const user = await accountWithEverything();
+  const [exported] = await heldUp(user, [null], writer => writer.query('delete from habit_checks where user_id = $1', [user.id]));
+  expect(exported.habitChecks).toHaveLength(1);
+});
+
+it('lets a user have four exports under way, and frees those that they give up on', async () => {
+  const user = await world.signIn();
+  const status = async () => (await user.call('GET /export')).status;
+  const giveUp = new AbortController();
+  await heldUp(user, Array.from({ length: 4 }).fill(giveUp.signal), async () => {
+    expect(await status()).toBe(429);
+    giveUp.abort();
+    expect(await status()).toBe(429);
+  });
+  await expect.poll(status, { timeout: 20_000, interval: 250 }).toBe(200);
 });
 
 it('writes a long table whole', async () => {
