@@ -162,10 +162,12 @@ it('brings back a withdrawn instance, with its edits, for a device that never sa
   mark(phone, 'done');
   await syncAll(phone, laptop);
   mark(phone, 'todo');
-  later(laptop, editTask(nextId, { title: 'Edited' }));
+  later(laptop, [...editTask(nextId, { title: 'Edited' }), ...addTag(laptop.planner, nextId, 'garden')]);
+  later(laptop, removeTag(laptop.planner, { taskId: nextId, tagId: tagsOf(laptop.planner, id)[0].id }, laptop.now));
   ['todo', 'done'].forEach(status => mark(laptop, status));
   await syncAll(phone, laptop);
   expect(phone.task(nextId)).toMatchObject({ title: 'Edited', deletedAt: null, pristine: false });
+  expect(tagsOf(phone.planner, nextId)).toMatchObject([{ name: 'garden' }]);
 });
 
 it('renews a withdrawn instance\'s subtasks, and erases it with its predecessor', async () => {

@@ -126,6 +126,16 @@ describe('when the device is full', () => {
     expect(titles(laptop)).toEqual(['Kept', 'Small']);
   });
 
+  it('still shows a sent edit after a restart offline, and gives up its copy only to make room for a new one', async () => {
+    const { phone } = await twoDevices(world);
+    phone.add('task', { title: 'Sent' });
+    phone.storage.room = { records: 0, shelves: phone.storage.used('shelves') };
+    await (await phone.sync()).open();
+    expect(titles(phone)).toEqual(['Sent']);
+    (await phone.sync()).add('task', { title: 'Next' });
+    expect(titles(phone)).toEqual(['Next', 'Sent']);
+  });
+
   it.for([true, false])('never stores a cursor ahead of the records, and catches up once there is room (restarted: %s)', async (restarted) => {
     const { phone, laptop } = await twoDevices(world);
     const { cursor } = await phone.storage.records.load();

@@ -13,6 +13,8 @@ export type EditOf<E extends Entity> = {
   fields: FieldsOf<E>;
   /** For derived ids: makes or revives the record, and never overwrites a live one. */
   create?: boolean;
+  /** For a task's tag that follows a repeat's predecessor. It yields to whatever a person has done with that tag. */
+  inherited?: boolean;
 };
 
 /** What a command returns. Whoever applies it stamps it, which makes it a `Change`. */
@@ -22,11 +24,6 @@ export type Change = Edit & { updatedAt: Instant };
 
 /** What commands take from the outside world. */
 export type Context = { now: Date; newId: () => string };
-
-/** A tag that a task got with a copy of another, told from one that a person added by carrying its `createdAt`. */
-export function isCopiedTag({ entity, create, fields }: Edit): boolean {
-  return entity === 'taskTag' && create === true && fields.createdAt !== undefined;
-}
 
 export function keyOf({ entity, id }: { entity: Entity; id: string }): string {
   return `${entity}:${id}`;

@@ -108,7 +108,7 @@ export const changeSchema = z.discriminatedUnion('entity', [
   changeOf('category'),
   changeOf('task'),
   changeOf('tag'),
-  changeOf('taskTag'),
+  changeOf('taskTag').extend({ inherited: z.boolean().optional() }),
   changeOf('habit'),
   changeOf('habitCheck'),
 ]);

@@ -40,16 +40,6 @@ export type EngineParts = {
   onState?: (state: SyncState) => void;
 };
 
-function hadRoom(write: () => void): boolean {
-  try {
-    write();
-    return true;
-  }
-  catch {
-    return false;
-  }
-}
-
 /** One device's side of sync. It has no timers: its owner decides when to call `sync`. */
 export class SyncEngine {
   state: SyncState = INITIAL_SYNC_STATE;
@@ -80,7 +70,7 @@ export class SyncEngine {
   /** Stores the edits in the outbox, then shows them. Returns false, and shows nothing, if they could not be stored. */
   commit(edits: readonly Edit[]): boolean {
     const changes = this.clock.stamp(edits, this.replica.planner);
-    if (!hadRoom(() => this.outbox.add(changes))) {
+    if (!this.shelve(() => this.outbox.add(changes))) {
       this.publish({ storageFull: true });
       return false;
     }
@@ -157,11 +147,12 @@ export class SyncEngine {
     const storageFull = records.length > 0 || this.unsavedFrom !== null ? !await this.save({ from, cursor, records }) : this.state.storageFull;
     if (this.closed)
       return false;
-    // Only now, so that a device switched off in between still has the change in one place or the other.
     this.outbox.acknowledge(entries);
+    // Only once their results are stored, so that a device switched off still has each change in one place or the other.
+    if (this.unsavedFrom === null)
+      this.outbox.discardSent();
     this.replica.rebase([], changes, this.outbox.changes());
-    // After that, so that a refused text can have the room that its change took.
-    const noted = hadRoom(() => {
+    const noted = this.shelve(() => {
       refused.forEach(each => storage.refused.put(each));
       storage.clockOffset.set(this.clock.offset);
     });
@@ -175,6 +166,20 @@ export class SyncEngine {
     const records = this.unsavedFrom === null ? page.records : this.replica.confirmedAfter(from);
     this.unsavedFrom = await this.parts.storage.records.save({ from, cursor: page.cursor, records }).then(() => null, () => from);
     return this.unsavedFrom === null;
+  }
+
+  /** Returns false if there is no room for the write, even without the changes that the server already has. */
+  private shelve(write: () => void): boolean {
+    for (let attempt = 0; attempt < 2; attempt++) {
+      try {
+        write();
+        return true;
+      }
+      catch {
+        this.outbox.discardSent();
+      }
+    }
+    return false;
   }
 
   private publish(update: Partial<SyncState>): void {

@@ -1,6 +1,5 @@
 import type { Change } from '../model/changes';
 import type { SyncRecord } from '../model/records';
-import { isCopiedTag } from '../model/changes';
 import { DEFAULTS, REQUIRED } from '../model/defaults';
 import { isLive } from '../model/records';
 import { groupOf } from './field-groups';
@@ -58,17 +57,17 @@ function makeRecord(change: Change, userId: string): Stamped {
   const stamps: Stamps = {};
   const stamp = Date.parse(updatedAt);
   // What `create` writes is only a starting point: an edit wins over it whichever was made first.
-  if (!change.create)
+  if (change.create)
+    stamps[change.inherited ? 'inherited' : 'create'] = stamp;
+  else
     Object.keys(fields).forEach(name => stamps[groupOf(name)] = stamp);
-  else if (!isCopiedTag(change))
-    stamps.create = stamp;
   return { record: settled(record, fields, change), stamps };
 }
 
 function createAgain(current: Stamped, change: Change): Stamped {
   const { record, stamps } = current;
   const stamp = Date.parse(change.updatedAt);
-  if (isCopiedTag(change) || stamp <= Math.max(stamps.create ?? 0, stamps.deletedAt ?? 0))
+  if (stamp <= Math.max(stamps.create ?? 0, stamps.deletedAt ?? 0))
     return current;
   // Noted on a live record too, so that an earlier removal still on its way does not win.
   const raised = { ...stamps, create: stamp };
@@ -76,6 +75,15 @@ function createAgain(current: Stamped, change: Change): Stamped {
     return { record: touched(record, change), stamps: raised };
   const unedited = [...byGroup(change.fields)].filter(([group]) => !(group in stamps)).map(([, fields]) => fields);
   return { record: withFields(record, Object.assign({}, ...unedited, { deletedAt: null }), change), stamps: raised };
+}
+
+function inherit(current: Stamped, change: Change): Stamped {
+  const stamp = Date.parse(change.updatedAt);
+  const { inherited = 0, ...byPeople } = current.stamps;
+  if (stamp <= inherited || Object.keys(byPeople).length > 0)
+    return current;
+  const { deletedAt = null }: Fields = change.fields;
+  return { record: withFields(current.record, { deletedAt }, change), stamps: { inherited: stamp } };
 }
 
 function wins({ record, stamps }: Stamped, [group, fields]: [string, Fields], stamp: number): boolean {
@@ -125,5 +133,7 @@ export function mergeChange(current: Stamped | undefined, change: Change, userId
     return makeRecord(change, userId);
   if (current.record.entity === 'task' && current.record.removal === 'erased')
     return current;
+  if (change.inherited)
+    return inherit(current, change);
   return change.create ? createAgain(current, change) : update(current, change);
 }

@@ -27,6 +27,8 @@ function* pushSized<Item>(items: Iterable<Item>, changesIn: (item: Item) => Chan
 /** Changes that the server has not acknowledged, oldest first. */
 export class Outbox {
   private entries: OutboxEntry[] = [];
+  /** Keys of the acknowledged entries that are still on the shelf. */
+  private readonly sent = new Set<string>();
 
   constructor(private readonly shelf: Shelf<OutboxEntry>, private readonly newId: () => string) {}
 
@@ -44,7 +46,7 @@ export class Outbox {
    */
   adoptStored(): Change[] {
     const known = new Set(this.entries.map(entry => entry.key));
-    const found = itemsOn(this.shelf, this.shelf.keys().filter(key => !known.has(key)));
+    const found = itemsOn(this.shelf, this.shelf.keys().filter(key => !known.has(key) && !this.sent.has(key)));
     if (found.length > 0)
       this.entries = [...this.entries, ...found].sort((a, b) => compareText(a.key, b.key));
     return found.flatMap(entry => entry.changes);
@@ -69,9 +71,13 @@ export class Outbox {
     return pushSized(this.entries, entry => entry.changes).next().value ?? [];
   }
 
-  acknowledge(sent: OutboxEntry[]): void {
-    const keys = new Set(sent.map(entry => entry.key));
-    keys.forEach(key => this.shelf.remove(key));
-    this.entries = this.entries.filter(entry => !keys.has(entry.key));
+  acknowledge(entries: OutboxEntry[]): void {
+    entries.forEach(entry => this.sent.add(entry.key));
+    this.entries = this.entries.filter(entry => !this.sent.has(entry.key));
+  }
+
+  discardSent(): void {
+    this.sent.forEach(key => this.shelf.remove(key));
+    this.sent.clear();
   }
 }

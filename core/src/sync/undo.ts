@@ -1,6 +1,5 @@
 import type { Edit } from '../model/changes';
 import type { Planner } from '../model/planner';
-import { isCopiedTag } from '../model/changes';
 import { isLive } from '../model/records';
 import { fieldsGroupedWith } from './field-groups';
 
@@ -14,9 +13,9 @@ function reverse(before: Planner, edit: Edit, now: Date): Edit[] {
     const names = Object.keys(edit.fields).flatMap(fieldsGroupedWith).filter(name => name in values);
     return [{ entity, id, fields: Object.fromEntries(names.map(name => [name, values[name]])) }];
   }
-  // A tag may be in use elsewhere by now, and what was copied to a next instance leaves with it.
+  // A tag may be in use elsewhere by now, and a copied subtask leaves with its parent.
   const leavesWithParent = edit.entity === 'task' && edit.create && edit.fields.parentId && before.task.get(edit.fields.parentId)?.deletedAt !== null;
-  if ((previous && isLive(previous)) || entity === 'tag' || leavesWithParent || isCopiedTag(edit))
+  if ((previous && isLive(previous)) || entity === 'tag' || leavesWithParent)
     return [];
   const deletedAt = now.toISOString();
   return [entity === 'task'
@@ -24,7 +23,7 @@ function reverse(before: Planner, edit: Edit, now: Date): Edit[] {
     : { entity, id, fields: { deletedAt } }];
 }
 
-/** The edits that take back `edits`, given the planner as it was before them. */
+/** The edits that take back `edits`, given the planner as it was before them. Inherited tags leave with their task. */
 export function undoEdits(before: Planner, edits: readonly Edit[], now: Date): Edit[] {
-  return edits.flatMap(edit => reverse(before, edit, now)).reverse();
+  return edits.filter(edit => !edit.inherited).flatMap(edit => reverse(before, edit, now)).reverse();
 }

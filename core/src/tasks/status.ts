@@ -9,7 +9,7 @@ import { editTask } from './edit';
 import { subtasksOf } from './queries';
 import { anchored, nextOccurrence } from './repeat-dates';
 import { formatRepeat, parseRepeat } from './repeat-rule';
-import { copyTags, removeTag, tagsOf } from './tags';
+import { addTag, removeTag, tagsOf } from './tags';
 
 type NextTurn = { dueDate: Day; repeatRule: string; shiftDays: number };
 
@@ -46,13 +46,19 @@ function copyOf(task: Task, differences: FieldsOf<'task'>): Edit {
   return { entity: 'task', id: successorId(task.id), create: true, fields: { ...kept, ...differences } };
 }
 
+const asInherited = (edit: Edit): Edit => ({ ...edit, inherited: true });
+
+function copyTags(planner: Planner, task: Task): Edit[] {
+  return tagsOf(planner, task.id).flatMap(tag => addTag(planner, successorId(task.id), tag.name)).map(asInherited);
+}
+
 /** A withdrawn instance comes back as it was made, so it has to lose what its predecessor has lost since. */
 function dropStaleParts(planner: Planner, task: Task, now: Date): Edit[] {
   const id = successorId(task.id);
   const tags = tagsOf(planner, task.id);
   const subtaskIds = new Set(subtasksOf(planner, task.id).map(subtask => successorId(subtask.id)));
   return [
-    ...tagsOf(planner, id).filter(tag => !tags.includes(tag)).flatMap(tag => removeTag(planner, { taskId: id, tagId: tag.id }, now)),
+    ...tagsOf(planner, id).filter(tag => !tags.includes(tag)).flatMap(tag => removeTag(planner, { taskId: id, tagId: tag.id }, now)).map(asInherited),
     ...[...planner.task.values()].filter(each => each.parentId === id && !subtaskIds.has(each.id)).flatMap(each => withdraw(each, now)),
   ];
 }
@@ -65,10 +71,10 @@ export function makeSuccessor(planner: Planner, task: Task, now: Date): Edit[] {
     return [];
   const instance = copyOf(task, { dueDate: turn.dueDate, repeatRule: turn.repeatRule });
   const parts = [
-    ...copyTags(planner, task, id),
+    ...copyTags(planner, task),
     ...subtasksOf(planner, task.id).flatMap(subtask => [
       copyOf(subtask, { parentId: id, dueDate: subtask.dueDate && plusDays(subtask.dueDate, turn.shiftDays) }),
-      ...copyTags(planner, subtask, successorId(subtask.id)),
+      ...copyTags(planner, subtask),
     ]),
   ];
   // The parts are renewed while the instance is still withdrawn: once it is live, nothing overwrites them.

@@ -1,6 +1,6 @@
 import type { Edit } from '../model/changes';
 import type { Planner } from '../model/planner';
-import type { Tag, Task, TaskTag } from '../model/records';
+import type { Tag, TaskTag } from '../model/records';
 import { groupBy } from '../model/group-by';
 import { tagId, taskTagId } from '../model/ids';
 import { derive, userOf } from '../model/planner';
@@ -44,13 +44,6 @@ export function addTag(planner: Planner, taskId: string, name: string): Edit[] {
   const linkId = linksByTask(planner).get(taskId)?.find(link => link.tagId === id)?.id ?? taskTagId(taskId, id);
   const link: Edit = { entity: 'taskTag', id: linkId, create: true, fields: { taskId, tagId: id } };
   return known && isLive(known) ? [link] : [{ entity: 'tag', id, create: true, fields: { name } }, link];
-}
-
-/** Gives a copy of `task` its tags. On a copy that another device made first, any that were taken off stay off. */
-export function copyTags(planner: Planner, task: Task, copyId: string): Edit[] {
-  return tagsOf(planner, task.id)
-    .flatMap(tag => addTag(planner, copyId, tag.name))
-    .map(link => planner.taskTag.get(link.id)?.deletedAt ? link : { ...link, fields: { ...link.fields, createdAt: task.createdAt } });
 }
 
 export function removeTag(planner: Planner, link: Pick<TaskTag, 'taskId' | 'tagId'>, now: Date): Edit[] {

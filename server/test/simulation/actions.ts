@@ -12,7 +12,7 @@ import { plusDays, timeFrom } from '@pora/core/time/days';
 
 const TAGS = ['home', 'work', 'сім\'я'];
 const RULES = ['daily', 'weekly:MO,TH', 'monthly:31', 'daily;every=3;from=done'];
-const ZONES = ['Europe/Kyiv', 'America/Chicago', 'Asia/Tokyo'];
+export const ZONES = ['Europe/Kyiv', 'America/Chicago', 'Asia/Tokyo'];
 
 export function randomEdits(dice, planner, now) {
   const today = todayOf(planner, now);

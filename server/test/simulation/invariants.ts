@@ -6,6 +6,7 @@ import { inboxOf, isPresent } from '@pora/core/tasks/queries';
 import { MINUTE_MS } from '@pora/core/time/days';
 import { instantOf } from '@pora/core/time/zone';
 import { expect } from 'vitest';
+import { ZONES } from './actions';
 
 /** The few ways in which an edit of something else rightly changes a task's field. */
 function excuses({ planner, ledger }, task) {
@@ -55,12 +56,16 @@ export function expectOneNextInstance({ planner, ledger }) {
   }, 'repeats').toEqual({ doubled: [], ended: [], editedYetUntouched: [] });
 }
 
-/** Each reminder still to come has one waiting row, and no row waits for anything else. */
-export function expectRemindersMatch({ planner, now }, rows) {
-  const wanted = [...planner.task.values()].filter(task => isLive(task) && task.status !== 'done' && task.dueDate).flatMap((task) => {
-    const due = instantOf({ day: task.dueDate, time: task.dueTime ?? '09:00' }, userOf(planner).timeZone);
-    return task.reminderOffsets.map(offset => `${new Date(due - offset * MINUTE_MS).toISOString()} ${task.id} ${offset}`);
-  });
+/** Each reminder whose time has not come, in any zone the user has been in, has one waiting row. No row waits for anything else. */
+export function expectRemindersMatch({ planner, ledger, now }, rows) {
+  const user = userOf(planner);
+  const zones = ZONES.filter((zone, index) => index === 0 || ledger.everWrote(user, 'timeZone', values => values.timeZone === zone));
   const waiting = rows.map(row => `${row.fire_at.toISOString()} ${row.task_id} ${row.offset_min}`).sort();
-  expect(waiting, 'waiting reminders').toEqual(wanted.filter(each => each > now.toISOString() || waiting.includes(each)).sort());
+  const open = [...planner.task.values()].filter(task => isLive(task) && task.status !== 'done' && task.dueDate);
+  const wanted = open.flatMap(task => task.reminderOffsets.flatMap((offset) => {
+    const timeIn = zone => new Date(instantOf({ day: task.dueDate, time: task.dueTime ?? '09:00' }, zone) - offset * MINUTE_MS);
+    const reminder = `${timeIn(user.timeZone).toISOString()} ${task.id} ${offset}`;
+    return waiting.includes(reminder) || zones.every(zone => timeIn(zone) > now) ? reminder : [];
+  }));
+  expect(waiting, 'waiting reminders').toEqual(wanted.sort());
 }

@@ -32,8 +32,8 @@ export class Ledger {
       return;
 
     // Adding a tag or checking a habit is an edit like any other. What a completed repeat copies is not.
-    const { createdAt, ...fields } = change.create ? { ...change.fields, deletedAt: null } : change.fields;
-    const startingPoint = change.create && (change.entity === 'task' || createdAt !== undefined);
+    const fields = change.create ? { ...change.fields, deletedAt: null } : change.fields;
+    const startingPoint = change.inherited || (change.create && change.entity === 'task');
     const byField = this.writes.get(keyOf(change)) ?? {};
     this.writes.set(keyOf(change), byField);
     for (const field of new Set(Object.keys(fields).map(name => SAME_FIELD[name] ?? name))) {

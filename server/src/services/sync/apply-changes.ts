@@ -1,6 +1,5 @@
 import type { Change } from '@pora/core/model/changes';
 import type { StoredRecord, WorkingSet } from './working-set';
-import { isCopiedTag } from '@pora/core/model/changes';
 import { LIMITS } from '@pora/core/model/limits';
 import { mergeChange, overrule } from '@pora/core/sync/merge';
 import { ChangeRefused } from '@pora/core/sync/protocol';
@@ -36,7 +35,7 @@ function applyChange(set: WorkingSet, claimed: Change, { now, identities }: { no
   const clamped = change === claimed ? current?.clamped : [...current?.clamped ?? [], markOf(claimed)].slice(-LIMITS.changesPerPush);
   set.put({ ...overrule(merged, record), clamped }, change.updatedAt);
   cascadeFrom(set, record, change.updatedAt);
-  if (!isCopiedTag(change))
+  if (!change.inherited)
     touchOwner(set, record, change.updatedAt);
 }
 

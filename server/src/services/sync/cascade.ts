@@ -23,11 +23,11 @@ export function inPlace(set: WorkingSet, task: Task): Task {
   return isLive(task) && set.get('category', task.categoryId)?.deletedAt ? { ...task, categoryId: inboxId(set.userId) } : task;
 }
 
-/** Editing a task's tags or subtasks touches the task. Tags changed while it is withdrawn are only being renewed. */
+/** Editing a task's tags or subtasks touches the task. */
 export function touchOwner(set: WorkingSet, part: SyncRecord, at: Instant): void {
   const ownerId = part.entity === 'taskTag' ? part.taskId : part.entity === 'task' && !part.pristine && part.parentId;
   const owner = ownerId ? set.get('task', ownerId) : undefined;
-  if (owner?.pristine && (isLive(owner) || part.entity === 'task')) {
+  if (owner?.pristine) {
     const touched = { ...owner, pristine: false };
     set.overwrite(touched, at);
     touchOwner(set, touched, at);
