@@ -1,19 +1,18 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
-const CODE = '\\.[jt]sx?$';
-/** Packages that ship only modules or TypeScript, besides those that the preset knows. */
-const UNCOMPILED = ['uniwind', 'uuid', '@formatjs', '@shopify/flash-list'];
+const LIBRARIES = 'expo-router|react-native-(reanimated|worklets|gesture-handler|screens|svg)|@shopify/flash-list|@formatjs|uniwind|uuid';
 
 function project({ watchPlugins: _, ...preset }, files) {
-  const [babel, options] = preset.transform[CODE];
   return {
     ...preset,
     testMatch: [`<rootDir>/test/${files}.test.ts`],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, '<rootDir>/test/support/native-parts.ts'],
-    // There is no UI thread here, and compiling Reanimated's worklets for one is slow.
-    transform: { ...preset.transform, [CODE]: [babel, { ...options, presets: [['babel-preset-expo', { worklets: false, reanimated: false }]] }] },
-    transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern => pattern.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`)),
+    transform: {
+      [`/node_modules/(${LIBRARIES})/.*\\.[jt]sx?$`]: ['<rootDir>/test/support/compile-library.js', { platform: preset.haste.defaultPlatform }],
+      ...preset.transform,
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern => pattern.replace('(?!(', `(?!(${LIBRARIES}|`)),
   };
 }
 
