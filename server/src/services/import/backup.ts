@@ -84,11 +84,13 @@ export async function readBackup(file: NamedFile, userId: string): Promise<Incom
   const tasks = await editsOf('task');
   for (const { fields } of tasks.filter(task => task.fields.categoryId === inbox?.id))
     fields.categoryId = newInboxId;
+  const pristine = new Set<string | undefined>(tasks.filter(task => task.create).map(task => task.id));
   const records = {
     category: await editsOf('category'),
     task: [...tasks.filter(task => !task.fields.parentId), ...tasks.filter(task => task.fields.parentId)],
     tag: await editsOf('tag'),
-    taskTag: await editsOf('taskTag'),
+    // A tag that is not inherited counts as an edit of its task.
+    taskTag: (await editsOf('taskTag')).map(link => ({ inherited: pristine.has(link.fields.taskId), ...link })),
     habit: await editsOf('habit'),
     habitCheck: await inTurns(await editsOf('habitCheck'), check => ({ ...check, id: habitCheckId(check.fields.habitId ?? '', check.fields.date ?? '') })),
   };
