@@ -53,7 +53,7 @@ export async function fromDraft({ source, lists, tasks }: Draft, { userId, now, 
       checkLimit('records', records.task.length + records.tag.length + records.taskTag.length);
     }
     const [notes, ...moreNotes] = fitNotes(task, labels);
-    addRecord(id, { ...task.fields, categoryId, parentId, title, notes, sortIndex: sortIndex += SORT_STEP });
+    addRecord(id, { categoryId, parentId, title, notes, sortIndex: sortIndex += SORT_STEP, ...task.fields });
     moreNotes.forEach((part, index) => addRecord(derivedId('import', id, String(index)), {
       categoryId,
       parentId: parentId ?? id,

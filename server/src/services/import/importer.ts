@@ -49,7 +49,7 @@ async function addRecords(writer: Writer, added: Records): Promise<void> {
   const updatedAt = writer.now.toISOString();
   const edits = [added.category, added.task, added.tag, added.taskTag, added.habit, added.habitCheck].flat();
   for (let start = 0; start < edits.length; start += EDITS_A_TURN) {
-    const [refused] = await writer.apply(edits.slice(start, start + EDITS_A_TURN).map((edit): Change => ({ ...edit, updatedAt })));
+    const [refused] = await writer.apply(edits.slice(start, start + EDITS_A_TURN).map((edit): Change => Object.assign(edit, { updatedAt })));
     if (refused)
       throw new FileRefused('badValue', { place: `${refused[0].entity} ${refused[0].id} (${refused[1].message})` });
   }

@@ -84,7 +84,7 @@ function takeItems(parent: DraftTask, add: (item: DraftTask) => void): void {
 export async function readTickTick(allRows: Row[], reader: Reader): Promise<Draft> {
   const rows = allRows.filter(row => row('listname') || row('title') || row('content'));
   const dates = rows.flatMap(row => ['startdate', 'duedate', 'createdtime', 'completedtime'].map(row));
-  const context = { ...reader, readDate: dateReader(dates, reader), zoneOf: zoneFinder(rows, reader.timeZone) };
+  const context = { ...reader, readDate: remembered(dateReader(dates, reader)), zoneOf: zoneFinder(rows, reader.timeZone) };
   const lists = listsOf(rows);
   const tasks: DraftTask[] = [];
   const add = (task: DraftTask): void => checkLimit('tasks', tasks.push(task));
