@@ -2,6 +2,7 @@
 @import 'uniwind';
 
 @theme {
+  --breakpoint-roomy: 360px;
   --breakpoint-wide: 900px;
 
   /* Phones take a font file for each weight, so a weight is a family. */

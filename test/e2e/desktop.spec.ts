@@ -63,3 +63,11 @@ test('the rail leads anywhere from anywhere, and the board shows all three colum
   await app.press('Habits');
   await expect(app.heading('Habits')).toBeVisible();
 });
+
+test('Tab follows the order on the screen after rows have been recycled', async ({ app, page }) => {
+  await app.quickAdd('Lower');
+  await app.quickAdd('Upper !1');
+  await app.row('Upper').focus();
+  await page.keyboard.press('Tab');
+  await expect(app.checkbox('Lower')).toBeFocused();
+});

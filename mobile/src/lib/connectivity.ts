@@ -1,6 +1,7 @@
 import type { NetworkState } from 'expo-network';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { create } from 'zustand';
+import { onForeground } from './foreground';
 
 export const useOnline = create<boolean>(() => true);
 
@@ -8,5 +9,9 @@ function noteState({ isConnected }: NetworkState): void {
   useOnline.setState(isConnected !== false);
 }
 
-void getNetworkStateAsync().then(noteState);
+const readState = (): void => void getNetworkStateAsync().then(noteState);
+
+readState();
 addNetworkStateListener(noteState);
+// Android sends no event when it gives an app in the background its network back.
+onForeground(readState);

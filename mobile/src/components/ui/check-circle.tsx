@@ -11,7 +11,7 @@ import { Touchable } from './touchable';
 const SHAPES = {
   circle: 'size-6 rounded-full',
   box: 'size-6 rounded-lg',
-  large: 'size-9 rounded-full',
+  large: 'size-8 rounded-full roomy:size-9',
 } as const;
 
 type Props = TouchableProps & { label: string; checked: boolean; tone?: Tone; shape?: keyof typeof SHAPES };

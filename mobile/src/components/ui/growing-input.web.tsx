@@ -1,17 +1,20 @@
-import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import type { GrowingInputProps } from './growing-input';
+import { useLayoutEffect } from 'react';
 import { Text, TextInput, View } from 'react-native';
 import { typography } from './text';
 import { TONES } from './tones';
+import { useAutoFocus } from './use-auto-focus';
 
 /** A textarea neither grows nor tints words, so a copy of the text under it gives it its height and colours. */
-export function GrowingInput({ label, value, runs, variant, onSubmit, ref, ...props }: GrowingInputProps): ReactNode {
-  const input = useRef<TextInput & HTMLTextAreaElement>(null);
-  useImperativeHandle(ref, () => input.current as TextInput, []);
+export function GrowingInput({ label, value, runs, variant, onSubmit, ...props }: GrowingInputProps): ReactNode {
+  const focus = useAutoFocus(props);
   // A textarea that opens with text would have its caret before that text.
-  useLayoutEffect(() => input.current?.setSelectionRange(input.current.value.length, input.current.value.length), []);
+  useLayoutEffect(() => {
+    const area = focus.ref.current as HTMLTextAreaElement | null;
+    area?.setSelectionRange(area.value.length, area.value.length);
+  }, [focus.ref]);
 
   const text = `py-2.5 ${typography({ variant })}`;
   const submitOnEnter = (event: TextInputKeyPressEvent): void => {
@@ -30,7 +33,6 @@ export function GrowingInput({ label, value, runs, variant, onSubmit, ref, ...pr
         {'\u200B'}
       </Text>
       <TextInput
-        ref={input}
         multiline
         aria-label={label}
         value={value}
@@ -39,6 +41,7 @@ export function GrowingInput({ label, value, runs, variant, onSubmit, ref, ...pr
         className={`absolute inset-0 resize-none overflow-hidden caret-action outline-none ${text} ${runs ? 'text-transparent' : 'text-ink'}`}
         onKeyPress={submitOnEnter}
         {...props}
+        {...focus}
       />
     </View>
   );

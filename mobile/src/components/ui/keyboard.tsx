@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-export { KeyboardProvider } from 'react-native-keyboard-controller';
+export { KeyboardAwareScrollView as FormScroll, KeyboardProvider } from 'react-native-keyboard-controller';
 
 /** Fills the room that the keyboard leaves. Its parent has to reach the top of the window. */
 export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {

@@ -94,7 +94,7 @@ export function ChoiceRow({ checked, role = 'radio', ...props }: RowContent & To
 export function SectionLabel({ title, tone = 'muted', children }: { title: string; tone?: Tone; children?: ReactNode }): ReactNode {
   return (
     <View className="mt-2 -mb-1 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 pl-1">
-      <Text role="heading" aria-level={2} variant="label" tone={tone} className="shrink">{title}</Text>
+      <Text role="heading" aria-level={2} variant="label" tone={tone} className="shrink py-2">{title}</Text>
       {children}
     </View>
   );

@@ -1,9 +1,12 @@
+import type { RefObject } from 'react';
+import type { ViewProps, ViewStyle } from 'react-native';
+import { Platform } from 'react-native';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import type { Landing, Point, Rect } from './drag/drag-state';
 import type { Tone } from './tones';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Draggable } from './drag/draggable';
 import { nearestGap } from './drag/nearest-gap';
@@ -35,6 +38,8 @@ type Props = {
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
+  /** The list returns to its top whenever this changes. */
+  subject?: string;
 };
 
 /** A section's title has the position -1. */
@@ -60,11 +65,21 @@ const Cell = memo(({ Item, id, look, draggable, first, last }: CellProps): React
   return look === 'cards' ? <View className="grow p-1">{item}</View> : <RowSlice first={first} last={last}>{item}</RowSlice>;
 });
 
+/** Recycled cells lie in the document in any order, so each tells the Tab key and screen readers its place. */
+function OrderedCell({ index, style, ref, ...props }: ViewProps & { index: number; ref: RefObject<View | null> }): ReactNode {
+  useEffect(() => (ref.current as HTMLElement | null)?.parentElement?.style.setProperty('reading-flow', 'source-order'), [ref]);
+  return <View ref={ref} style={[style, { readingOrder: String(index) } as ViewStyle]} {...props} />;
+}
+
 /** Draws only the items in view. Inside a `DragArea`, it scrolls at its edges and takes drops between items. */
-export function SectionedList({ sections, Item, look = 'rows', columns = 1, padding, header, footer, empty }: Props): ReactNode {
+export function SectionedList({ sections, Item, look = 'rows', columns = 1, padding, header, footer, empty, subject }: Props): ReactNode {
   const list = useRef<FlashListRef<Entry>>(null);
   const entries = flatten(sections);
   const scrolled = (): number => list.current?.getAbsoluteLastScrollOffset() ?? 0;
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
 
   function locate({ id, pointer, zone }: { id: string; pointer: Point; zone: Rect }): Landing | undefined {
     const section = entries.find(entry => entry.key === id)?.section ?? sections[0];
@@ -100,6 +115,7 @@ export function SectionedList({ sections, Item, look = 'rows', columns = 1, padd
         renderItem={({ item: { key, section, position } }) => position < 0
           ? <SectionLabel title={section.title ?? ''} tone={section.tone}>{section.action}</SectionLabel>
           : <Cell Item={Item} id={key} look={look} draggable={section.draggable ?? section.onDrop !== undefined} first={position === 0} last={position === section.items.length - 1} />}
+        CellRendererComponent={Platform.OS === 'web' ? OrderedCell : undefined}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         ListEmptyComponent={empty}

@@ -1,82 +1,96 @@
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import type { OverlayProps } from './overlay';
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { FormScroll } from './keyboard';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { useIsWide } from './use-is-wide';
 
-type Props = OverlayProps & {
-  /** Replaces the title, which is otherwise the label. */
-  header?: ReactNode;
-  /** Takes the full height from the start, for content that grows and shrinks. */
-  tall?: boolean;
-};
-
 const OPENING = { duration: 180 };
-const FULL_HEIGHT = ['100%'];
+const HANDLE_HEIGHT = 24;
+/** So much of the screen stays in sight above the tallest sheet. */
+const PEEK = 24;
+
+type FrameProps = { tall: boolean; onClose: () => void; children: ReactNode };
 
 function Surface({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={style} className="rounded-t-3xl border-t border-hairline bg-page" />;
 }
 
 function Handle(): ReactNode {
-  return <View className="items-center py-2.5"><View className="h-1 w-10 rounded-full bg-outline" /></View>;
+  return <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}><View className="h-1 w-10 rounded-full bg-outline" /></View>;
 }
 
-/** Open for as long as it is mounted: a bottom sheet on a phone, a dialog on a wide screen. */
-export function Sheet({ header, tall = false, children, ...overlay }: Props): ReactNode {
-  const { t } = useTranslation();
+function BottomFrame({ tall, onClose, children }: FrameProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isWide = useIsWide();
   const sheet = useRef<BottomSheet>(null);
+  const [room, setRoom] = useState(useWindowDimensions().height);
+  const maxHeight = room - insets.top - PEEK - HANDLE_HEIGHT;
   const afterSwipeDown = (): void => {
-    overlay.onClose();
+    onClose();
     // If it is still mounted by then, its owner is asking a question first.
     setTimeout(() => sheet.current?.expand(), OPENING.duration);
   };
-  const content = (
-    <View className="px-5 wide:pt-4" style={{ paddingBottom: insets.bottom + 20 }}>
-      <View className="mb-3 flex-row items-center gap-2">
-        {header ?? <Text role="heading" aria-level={2} variant="heading" className="flex-1">{overlay.label}</Text>}
-        <IconButton icon="close" label={t('common.close')} className="self-start" onPress={overlay.onClose} />
-      </View>
-      {children}
+  return (
+    <View pointerEvents="box-none" className="flex-1" onLayout={event => setRoom(event.nativeEvent.layout.height)}>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        animationConfigs={OPENING}
+        backgroundComponent={Surface}
+        handleComponent={Handle}
+        onClose={afterSwipeDown}
+      >
+        <BottomSheetView style={{ maxHeight, height: tall ? maxHeight : undefined, paddingBottom: insets.bottom }}>{children}</BottomSheetView>
+      </BottomSheet>
     </View>
   );
+}
 
+function DialogFrame({ tall, children }: FrameProps): ReactNode {
+  return (
+    <View pointerEvents="box-none" className="flex-1 items-center justify-center p-8">
+      <View className={`max-h-full w-full overflow-hidden rounded-3xl border border-hairline bg-page pt-4 shadow-2xl ${tall ? 'h-200 max-w-xl' : 'max-w-md'}`}>{children}</View>
+    </View>
+  );
+}
+
+type Props = OverlayProps & {
+  /** Replaces the title, which is otherwise the label. */
+  header?: ReactNode;
+  /** The main button, which stays in sight while the rest scrolls. */
+  footer?: ReactNode;
+  /** Takes the full height from the start, for content that grows and shrinks. */
+  tall?: boolean;
+};
+
+/** Open for as long as it is mounted: a bottom sheet on a phone, a dialog on a wide screen. */
+export function Sheet({ header, footer, tall = false, children, ...overlay }: Props): ReactNode {
+  const { t } = useTranslation();
+  const Frame = useIsWide() ? DialogFrame : BottomFrame;
+  const Scroll = tall ? FormScroll : ScrollView;
   return (
     <Overlay {...overlay}>
-      {isWide ? (
-        <View pointerEvents="box-none" className="flex-1 items-center justify-center p-8">
-          <View className={`max-h-full w-full max-w-lg overflow-hidden rounded-3xl border border-hairline bg-page shadow-2xl ${tall ? 'h-190' : ''}`}>
-            <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
-          </View>
+      <Frame tall={tall} onClose={overlay.onClose}>
+        <View className="flex-row items-center gap-2 px-5 pb-2">
+          {header ?? <Text role="heading" aria-level={2} variant="heading" numberOfLines={3} className="flex-1">{overlay.label}</Text>}
+          <IconButton icon="close" label={t('common.close')} className="self-start" onPress={overlay.onClose} />
         </View>
-      ) : (
-        <BottomSheet
-          ref={sheet}
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableContentPanningGesture={false}
-          enableDynamicSizing={!tall}
-          snapPoints={tall ? FULL_HEIGHT : undefined}
-          topInset={insets.top + 24}
-          animationConfigs={OPENING}
-          backgroundComponent={Surface}
-          handleComponent={Handle}
-          onClose={afterSwipeDown}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-        </BottomSheet>
-      )}
+        <Scroll keyboardShouldPersistTaps="handled">
+          <View className={`px-5 pt-1 ${footer ? 'pb-1' : 'pb-5'}`}>{children}</View>
+        </Scroll>
+        {footer !== undefined && <View className="px-5 pt-3 pb-5">{footer}</View>}
+      </Frame>
     </Overlay>
   );
 }

@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from './icon';
 import { Footnote } from './rows';
 import { Text } from './text';
+import { useAutoFocus } from './use-auto-focus';
 
 type Props = Omit<TextInputProps, 'children'> & {
   label: string;
@@ -17,6 +18,7 @@ type Props = Omit<TextInputProps, 'children'> & {
 };
 
 export function TextField({ label, icon, error, children, ...props }: Props): ReactNode {
+  const focus = useAutoFocus(props);
   return (
     <View>
       {!icon && <Text aria-hidden variant="detail" tone="muted" className="mb-1.5 px-1">{label}</Text>}
@@ -28,6 +30,7 @@ export function TextField({ label, icon, error, children, ...props }: Props): Re
           placeholderTextColorClassName="accent-muted"
           className="min-h-12 min-w-0 flex-1 pr-3 font-regular text-[17px] text-ink web:outline-none"
           {...props}
+          {...focus}
         />
         {children}
       </View>

@@ -36,7 +36,7 @@ export function TimeSheet({ label, value, suggested = '09:00', onChange, onClose
     onClose();
   };
   return (
-    <Sheet label={label} onClose={picked === undefined ? onClose : finish}>
+    <Sheet label={label} footer={<Button label={t('common.done')} onPress={finish} />} onClose={picked === undefined ? onClose : finish}>
       <Stepper lessLabel={t('time.minuteEarlier')} moreLabel={t('time.minuteLater')} onStep={step => setMinutes((minutes + step + DAY) % DAY)}>
         <Text variant="title" tone="action">{formatTime(timeFrom(minutes))}</Text>
       </Stepper>
@@ -44,7 +44,6 @@ export function TimeSheet({ label, value, suggested = '09:00', onChange, onClose
       <OptionGrid label={t('time.hour')} columns={6} options={HOURS} chosen={hour} onPress={next => setMinutes(next * 60 + minutes % 60)} />
       <SectionLabel title={t('time.minutes')} />
       <OptionGrid label={t('time.minutes')} columns={6} options={MINUTES} chosen={minutes % 60} onPress={next => setMinutes(hour * 60 + next)} />
-      <Button label={t('common.done')} className="mt-4" onPress={finish} />
     </Sheet>
   );
 }

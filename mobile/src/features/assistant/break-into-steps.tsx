@@ -24,11 +24,10 @@ function StepsSheet({ task, steps, onClose }: { task: Task; steps: string[]; onC
       onClose();
   }
   return (
-    <Sheet label={t('ai.stepsTitle')} onClose={onClose}>
+    <Sheet label={t('ai.stepsTitle')} footer={<Button label={t('ai.addSteps', { count: ticked.length })} disabled={ticked.length === 0} onPress={add} />} onClose={onClose}>
       <RowGroup>
         {steps.map(step => <ChoiceRow key={step} role="checkbox" label={step} checked={ticked.includes(step)} onPress={() => setTicked(toggled(ticked, step))} />)}
       </RowGroup>
-      <Button label={t('ai.addSteps', { count: ticked.length })} disabled={ticked.length === 0} className="mt-4" onPress={add} />
     </Sheet>
   );
 }

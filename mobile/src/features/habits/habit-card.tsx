@@ -51,7 +51,9 @@ export function HabitCard({ id }: { id: string }): ReactNode {
                 )
               : (
                   <View key={day} aria-hidden className="flex-1 items-center">
-                    <View className={isTarget ? 'size-9 rounded-full border border-dashed border-outline' : 'my-4.25 h-0.5 w-2.5 bg-outline'} />
+                    <View className={`size-8 items-center justify-center rounded-full roomy:size-9 ${isTarget ? 'border border-dashed border-outline' : ''}`}>
+                      {!isTarget && <View className="h-0.5 w-2.5 bg-outline" />}
+                    </View>
                     {name}
                   </View>
                 );

@@ -27,7 +27,7 @@ export function DeadlineSheet({ value: { dueDate, dueTime }, onChange, onClose }
     onClose();
   };
   return (
-    <Sheet label={t('task.deadline')} onClose={onClose}>
+    <Sheet label={t('task.deadline')} footer={<Button label={t('common.done')} onPress={onClose} />} onClose={onClose}>
       <View className="gap-3">
         <ChipWrap>
           <Chip tone="action" label={t('dates.today')} onPress={finishWith(now.day)} />
@@ -42,7 +42,6 @@ export function DeadlineSheet({ value: { dueDate, dueTime }, onChange, onClose }
             {close => <TimeSheet label={t('time.title')} value={dueTime} suggested={time} onChange={picked => onChange({ dueDate: day, dueTime: picked })} onClose={close} />}
           </SheetRow>
         </RowGroup>
-        <Button label={t('common.done')} onPress={onClose} />
       </View>
     </Sheet>
   );

@@ -28,8 +28,12 @@ export function useVoice(onHeard: (text: string) => void): Voice {
   const isClosed = useRef(false);
 
   async function release(): Promise<void> {
-    await recorder.stop();
-    await setAudioModeAsync({ allowsRecording: false });
+    try {
+      await recorder.stop();
+    }
+    finally {
+      await setAudioModeAsync({ allowsRecording: false });
+    }
   }
 
   async function record(): Promise<Voice['state']> {

@@ -42,6 +42,7 @@ function SearchBox({ filters, children }: { filters: Filters; children: ReactNod
       {children}
       <SectionedList
         sections={[{ key: 'found', title: t('search.found', { count: found.length }), items: found }]}
+        subject={JSON.stringify([text, filters])}
         Item={FullTaskItem}
         padding={LIST_PADDING}
         empty={<EmptyState icon="search" tone={isAsked ? 'muted' : 'action'} title={t(isAsked ? 'search.nothing' : 'search.prompt')} hint={isAsked ? t('search.nothingHint') : undefined} />}

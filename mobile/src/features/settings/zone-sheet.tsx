@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { PickerProps } from '@/components/ui/choice-sheet';
-import { isTimeZone, wallClock } from '@pora/core/time/zone';
+import { offsetMinutes, wallClock } from '@pora/core/time/zone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
@@ -13,6 +13,11 @@ import { deviceTimeZone } from '@/lib/device';
 import { declineDeviceZone, findZones, zoneCity } from '@/lib/time-zones';
 
 const PAGE = 20;
+
+/** Nothing for a zone that is newer than this device's data. */
+function timeIn(zone: string): string | undefined {
+  return Number.isNaN(offsetMinutes(zone, Date.now())) ? undefined : formatTime(wallClock(new Date(), zone).time);
+}
 
 export function ZoneSheet({ value, onChange, onClose }: PickerProps<string>): ReactNode {
   const { t } = useTranslation();
@@ -29,8 +34,8 @@ export function ZoneSheet({ value, onChange, onClose }: PickerProps<string>): Re
       <TextField icon="search-outline" label={t('settings.findCity')} autoCorrect={false} value={text} onChangeText={setText} />
       {zones.length === 0 ? <EmptyState icon="globe" tone="muted" title={t('search.nothing')} hint={t('settings.noCityHint')} /> : (
         <RowGroup role="radiogroup" aria-label={t('settings.timeZone')} className="mt-3">
-          {zones.slice(0, shown).filter(isTimeZone).map(zone => (
-            <ChoiceRow key={zone} label={zoneCity(zone)} value={formatTime(wallClock(new Date(), zone).time)} checked={zoneCity(zone) === zoneCity(value)} onPress={() => pick(zone)} />
+          {zones.slice(0, shown).filter(timeIn).map(zone => (
+            <ChoiceRow key={zone} label={zoneCity(zone)} value={timeIn(zone)} checked={zoneCity(zone) === zoneCity(value)} onPress={() => pick(zone)} />
           ))}
         </RowGroup>
       )}

@@ -7,6 +7,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
@@ -20,6 +21,7 @@ import { applyTheme } from '@/lib/theme';
 import '@/lib/i18n';
 
 applyTheme();
+void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
   const isSignedIn = useSignedInUser(userId => userId !== null);
@@ -32,7 +34,7 @@ export function RootLayout(): ReactNode {
   if (Platform.OS !== 'web' && !fontsLoaded && !fontError)
     return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onLayout={() => SplashScreen.hide()}>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={theme}>

@@ -41,15 +41,15 @@ export function Screen({ title, subtitle, nested = false, fullWidth = false, swi
     <AboveKeyboard>
       <View role="main" className={`w-full flex-1 self-center bg-page ${fullWidth ? '' : 'max-w-3xl'}`} style={{ paddingTop: insets.top }}>
         <View className={`flex-row items-center gap-2 px-5 pt-4 pb-3 wide:pt-7 ${switcher ? 'flex-wrap' : ''}`}>
-          <View className="shrink grow flex-row items-center gap-3">
+          <View className="shrink grow-1000 flex-row items-center gap-3">
             {nested && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
             <View className="shrink">
               <Text role="heading" aria-level={1} variant={nested ? 'heading' : 'title'} numberOfLines={2}>{title}</Text>
               {subtitle !== undefined && <Text variant="detail" tone="muted">{subtitle}</Text>}
             </View>
           </View>
-          <View className="flex-row gap-2">
-            {switcher}
+          <View className="grow flex-row gap-2">
+            {Boolean(switcher) && <View className="grow">{switcher}</View>}
             {actions}
           </View>
         </View>

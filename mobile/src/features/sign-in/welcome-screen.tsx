@@ -52,7 +52,7 @@ export function WelcomeScreen(): ReactNode {
   const showQr = (): void => void link().then(() => setShowsQr(true), () => {});
 
   return (
-    <ScrollView className="bg-page" contentContainerClassName="grow justify-center" contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+    <ScrollView keyboardShouldPersistTaps="handled" className="bg-page" contentContainerClassName="grow justify-center" contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <View role="main" className="w-full max-w-md grow self-center p-5 wide:max-h-200">
         <View className="self-end">
           <Segmented label={t('settings.language')} options={LANGUAGE_OPTIONS} value={currentLanguage()} onChange={applyLanguage} />

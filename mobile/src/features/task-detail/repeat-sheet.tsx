@@ -33,9 +33,8 @@ function EndSheet({ repeat, due, onChange, onClose }: OptionsProps & { onClose: 
     onClose();
   };
   return (
-    <Sheet label={t('repeat.ends')} onClose={onClose}>
+    <Sheet label={t('repeat.ends')} footer={<Button tone="ink" label={t('repeat.neverEnds')} onPress={() => pick(null)} />} onClose={onClose}>
       <DayPicker value={repeat.until} earliest={due} onChange={pick} />
-      <Button tone="ink" label={t('repeat.neverEnds')} className="mt-3" onPress={() => pick(null)} />
     </Sheet>
   );
 }
@@ -84,7 +83,7 @@ export function RepeatSheet({ task, onClose }: { task: Task; onClose: () => void
   const next = repeat && upcomingOccurrences(repeat, { due: task.dueDate ?? today, today }, 3).map(day => `${formatDay(day, 'weekdayShort')} ${shortDay(day, today)}`).join(' · ');
 
   return (
-    <Sheet label={t('repeat.title')} onClose={onClose}>
+    <Sheet label={t('repeat.title')} footer={<Button label={t('common.done')} onPress={onClose} />} onClose={onClose}>
       <View className="gap-3">
         <Segmented label={t('repeat.title')} options={UNITS.map(value => ({ value, label: t(`repeat.unit.${value}`) }))} value={repeat?.unit ?? 'never'} onChange={pickUnit} />
         {repeat && (
@@ -96,7 +95,6 @@ export function RepeatSheet({ task, onClose }: { task: Task; onClose: () => void
             </View>
           </>
         )}
-        <Button label={t('common.done')} onPress={onClose} />
       </View>
     </Sheet>
   );

@@ -30,7 +30,7 @@ export function TagsSheet({ taskId, onClose }: { taskId: string; onClose: () => 
   }
 
   return (
-    <Sheet label={t('tags.title')} onClose={onClose}>
+    <Sheet label={t('tags.title')} footer={<Button label={t('common.done')} onPress={() => add(typed) && onClose()} />} onClose={onClose}>
       <View className="gap-3">
         <TextField icon="pricetag-outline" label={t('tags.field')} autoCapitalize="none" autoCorrect={false} blurOnSubmit={false} value={text} error={error} onChangeText={setText} onSubmitEditing={() => add(typed)} />
         <View className="min-h-22">
@@ -41,7 +41,6 @@ export function TagsSheet({ taskId, onClose }: { taskId: string; onClose: () => 
             {[...offered].map(name => <Chip key={name} icon="add" label={`#${name}`} aria-label={t('tags.add', { name })} onPress={() => add(name)} />)}
           </ChipWrap>
         </View>
-        <Button label={t('common.done')} onPress={() => add(typed) && onClose()} />
       </View>
     </Sheet>
   );
