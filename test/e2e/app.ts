@@ -35,7 +35,7 @@ export class App {
   }
 
   async closeSheet() {
-    const sheets = this.page.locator('[aria-modal]');
+    const sheets = this.page.locator('dialog');
     const open = await sheets.count();
     await this.page.keyboard.press('Escape');
     await expect(sheets).toHaveCount(open - 1);

@@ -101,7 +101,7 @@ export async function walk(app: App, { leg, language = 'en' }, onStop: (name: st
     row: key => app.button(new RegExp(`^${t(key)}(,|$)`)).click(),
     async look(name) {
       await app.page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
-      const sheet = app.page.locator('[aria-modal]').last();
+      const sheet = app.page.locator('dialog').last();
       const top = await sheet.count() > 0 ? sheet : app.page.getByRole('main').last();
       await top.getByRole('heading').or(top.getByRole('textbox')).first().click({ trial: true });
       await app.page.evaluate(async () => void await document.fonts.ready);

@@ -27,7 +27,7 @@
   article div { display: flex; gap: 3px; margin-top: 3px; }
   article button { flex: 1; white-space: nowrap; font-weight: 600; }
   .b, .strong { font-weight: 700; } .i, .em { font-style: italic; } .s, .del { text-decoration: line-through; } .code, .pre { font-family: monospace; }
-  form { flex: 1; display: flex; gap: 8px; }
+  form { flex: 1; min-width: 0; display: flex; gap: 8px; }
   input { flex: 1; min-width: 0; }
   #start { flex: 1; min-height: 46px; background: #2b6cb0; font-weight: 600; }
   #notice { position: fixed; top: 40%; left: 50%; translate: -50%; padding: 10px 16px; border-radius: 12px; background: #000d; opacity: 0; pointer-events: none; }

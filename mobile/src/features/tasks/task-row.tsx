@@ -34,8 +34,8 @@ export function TaskRow({ task, known }: { task: Task; known?: Known }): ReactNo
   const { t } = useTranslation();
   return (
     <View className="flex-row">
-      <TaskCheck task={task} shape={known ? undefined : 'box'} className="w-13" />
-      <Touchable className="min-h-13 flex-1 flex-row items-center gap-2 rounded-2xl py-2.5 pr-3.5" onPress={() => openTask(task.id)}>
+      <TaskCheck task={task} shape={known ? undefined : 'box'} className="w-11 pl-2" />
+      <Touchable className="min-h-13 flex-1 flex-row items-center gap-2 rounded-2xl py-2.5 pr-3.5 pl-2" onPress={() => openTask(task.id)}>
         <View className="flex-1">
           <TaskTitle task={task} />
           {known && <TaskFacts task={task} known={known} />}

@@ -1,4 +1,0 @@
-/** On a phone, `Modal` handles Back by itself. */
-export function guardOverlay(_onNavigated: () => void): () => void {
-  return () => {};
-}
