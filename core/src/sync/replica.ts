@@ -1,7 +1,7 @@
 import type { Change } from '../model/changes';
 import type { Planner } from '../model/planner';
 import type { Entity, SyncRecord } from '../model/records';
-import type { Stamped } from './merge';
+import type { Stamped, Stamps } from './merge';
 import { keyOf } from '../model/changes';
 import { groupBy } from '../model/group-by';
 import { EMPTY_PLANNER, withRecords } from '../model/planner';
@@ -10,16 +10,20 @@ import { ChangeRefused } from './protocol';
 
 type Target = { entity: Entity; id: string };
 
+const stamped = (record: SyncRecord | undefined, stamps: Stamps = {}): Stamped | undefined => record && { record, stamps };
+
 /** What a device shows: the records as the server last sent them, with unsent changes laid on top. */
 export class Replica {
   planner: Planner = EMPTY_PLANNER;
   private readonly confirmed = new Map<string, SyncRecord>();
+  /** Of the unsent changes to each record that has any. */
+  private readonly stamps = new Map<string, Stamps>();
 
   constructor(private readonly userId: string) {}
 
   /** Lays new changes over what is shown. */
   overlay(changes: Change[]): void {
-    this.show(changes, changes, ({ entity, id }) => this.planner[entity].get(id));
+    this.show(changes, changes, target => stamped(this.planner[target.entity].get(target.id), this.stamps.get(keyOf(target))));
   }
 
   /** Takes the server's records, and works out again those and `alsoAffected` under the changes still unsent. */
@@ -31,20 +35,24 @@ export class Replica {
         this.confirmed.set(key, record);
       return isNewer;
     });
-    this.show([...newer, ...alsoAffected], unsent, target => this.confirmed.get(keyOf(target)));
+    this.show([...newer, ...alsoAffected], unsent, target => stamped(this.confirmed.get(keyOf(target))));
   }
 
   confirmedAfter(cursor: number): SyncRecord[] {
     return [...this.confirmed.values()].filter(record => record.version > cursor);
   }
 
-  private show(targets: Target[], changes: Change[], baseOf: (target: Target) => SyncRecord | undefined): void {
+  private show(targets: Target[], changes: Change[], baseOf: (target: Target) => Stamped | undefined): void {
     const changesByKey = groupBy(changes, keyOf);
     const shown: SyncRecord[] = [];
     const dropped: Target[] = [];
     for (const [key, target] of new Map(targets.map(each => [keyOf(each), each]))) {
-      const base = baseOf(target);
-      const merged = (changesByKey.get(key) ?? []).reduce(this.apply, base && { record: base, stamps: {} });
+      const unsent = changesByKey.get(key) ?? [];
+      const merged = unsent.reduce(this.apply, baseOf(target));
+      if (merged && unsent.length > 0)
+        this.stamps.set(key, merged.stamps);
+      else
+        this.stamps.delete(key);
       if (merged)
         shown.push(merged.record);
       else
@@ -54,8 +62,10 @@ export class Replica {
   }
 
   private readonly apply = (current: Stamped | undefined, change: Change): Stamped | undefined => {
+    // Only the server knows which fields of a touched task were edited, so here reviving it overwrites none.
+    const keepsFields = change.create && current?.record.entity === 'task' && !current.record.pristine;
     try {
-      return mergeChange(current, change, this.userId);
+      return mergeChange(current, keepsFields ? { ...change, fields: {} } : change, this.userId);
     }
     catch (error) {
       // The server has the last word, and tells the user if it refuses the change too.
