@@ -1,5 +1,7 @@
 import type { Edit } from '@pora/core/model/changes';
+import type { SyncRecord } from '@pora/core/model/records';
 import type { Db } from '../../db/database';
+import { Buffer } from 'node:buffer';
 import { groupBy } from '@pora/core/model/group-by';
 import { LIMITS } from '@pora/core/model/limits';
 import { ENTITIES } from '@pora/core/model/records';
@@ -7,8 +9,8 @@ import { sql } from 'drizzle-orm';
 import { prepared } from '../../db/database';
 import { isOwned, isOwnedAmong, listIn, RECORD_TABLES, recordJson } from '../../db/record-tables';
 
-/** `records` is their JSON, joined by commas. PostgreSQL writes it and the server passes it on unread. */
-export type PulledPage = { records: string; cursor: number; more: boolean };
+/** `records` holds each one's JSON. PostgreSQL writes it and the server passes it on unread. */
+export type PulledPage = { records: string[]; cursor: number; more: boolean };
 
 /** A page ends with the record that takes it past this size, so long notes make more pages and not larger ones. */
 const PAGE_BYTES = 4_000_000;
@@ -20,22 +22,20 @@ const selectPage = prepared((db) => {
     return sql`(select ${table.version} as version, ${recordJson(entity)}::text as record from ${table}
       where ${isOwned(entity)} and ${table.version} > (select ${sql.placeholder('cursor')}::bigint) order by ${table.version} limit ${limit})`;
   });
-  const fits = sql`bytes_before < ${PAGE_BYTES}`.inlineParams();
   return db
-    .select({
-      records: sql<string>`string_agg(record, ',') filter (where ${fits})`,
-      cursor: sql`max(version) filter (where ${fits})`.mapWith(Number),
-      more: sql<boolean>`count(*) = ${limit} or not bool_and(${fits})`,
-    })
+    .select({ record: sql<string>`record` })
     .from(sql`(select *, sum(octet_length(record)) over (order by version rows unbounded preceding) - octet_length(record) as bytes_before
       from (${sql.join(selects, sql` union all `)} order by version limit ${limit}) merged) page`)
-    .having(sql`count(*) > 0`)
+    .where(sql`bytes_before < ${PAGE_BYTES}`.inlineParams())
+    .orderBy(sql`version`)
     .prepare('select_page');
 });
 
 export async function pullPage(db: Db, userId: string, cursor: number): Promise<PulledPage> {
-  const [page] = await selectPage(db).execute({ userId, cursor });
-  return page ?? { records: '', cursor, more: false };
+  const records = (await selectPage(db).execute({ userId, cursor })).map(row => row.record);
+  const last = records.at(-1);
+  const more = records.length === LIMITS.recordsPerPull || records.reduce((bytes, record) => bytes + Buffer.byteLength(record), 0) >= PAGE_BYTES;
+  return { records, cursor: last ? (JSON.parse(last) as SyncRecord).version : cursor, more };
 }
 
 const selectNamed = prepared((db) => {

@@ -7,11 +7,12 @@ import { ENTITIES } from '@pora/core/model/records';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { prepared } from '../../db/database';
-import { RECORD_TABLES } from '../../db/record-tables';
+import { isOwned, RECORD_TABLES } from '../../db/record-tables';
+import { users } from '../../db/schema/planner';
 
 /** The columns that are not part of a record. */
 type Account = { userId: string; cursor: number; taskCount: number };
-type Upsert = { execute: (values: { rows: string }) => Promise<unknown> };
+type Upsert = { execute: (values: Account & { rows: string }) => Promise<unknown> };
 
 /** All rows travel as one JSON parameter, so one statement serves a single edit and a whole import. */
 function prepareUpsert(db: Db, entity: Entity): Upsert {
@@ -20,7 +21,12 @@ function prepareUpsert(db: Db, entity: Entity): Upsert {
   const shape = sql.join(columns.map(([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`), sql`, `);
   // Setting a key, even to the value it has, would lock out the rows that refer to this one.
   const updated = columns.filter(([name, column]) => name !== 'id' && name !== 'userId' && !column.isUnique);
+  // The same statement raises the cursor, which saves a round trip. The user's own row carries it already.
+  const advanced = db.$with('advanced').as(db.update(users)
+    .set({ cursor: sql`${sql.placeholder('cursor')}`, taskCount: sql`${sql.placeholder('taskCount')}` })
+    .where(isOwned('user')));
   return db
+    .with(...entity === 'user' ? [] : [advanced])
     .insert(table)
     .select(sql`select * from json_to_recordset(${sql.placeholder('rows')}) as incoming(${shape})`)
     .onConflictDoUpdate({
@@ -37,6 +43,6 @@ export async function saveRecords(db: Db, account: Account, entries: StoredRecor
   for (const { entity, upsert } of upserts(db)) {
     const rows = byEntity.get(entity)?.map(({ record, ...mergeState }) => ({ ...record, ...account, mergeState }));
     if (rows)
-      await upsert.execute({ rows: JSON.stringify(rows) });
+      await upsert.execute({ ...account, rows: JSON.stringify(rows) });
   }
 }

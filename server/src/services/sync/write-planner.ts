@@ -6,7 +6,6 @@ import type { Deps } from '../deps';
 import type { Wanted } from './load-records';
 import { stampEdits } from '@pora/core/sync/stamp-clock';
 import { eq, sql } from 'drizzle-orm';
-import { CHANGE_CHANNEL } from '../../db/change-signals';
 import { inTransaction, prepared } from '../../db/database';
 import { users } from '../../db/schema/planner';
 import { signedOut } from '../auth/sessions';
@@ -35,13 +34,6 @@ const lockAccount = prepared(db => db
   .where(eq(users.id, sql.placeholder('userId')))
   .for('no key update')
   .prepare('lock_account'));
-
-const advanceAccount = prepared(db => db
-  .update(users)
-  .set({ cursor: sql`${sql.placeholder('cursor')}`, taskCount: sql`${sql.placeholder('taskCount')}` })
-  .where(eq(users.id, sql.placeholder('userId')))
-  .returning({ signalled: sql`pg_notify(${CHANGE_CHANNEL}, ${users.id}::text)` })
-  .prepare('advance_account'));
 
 function openWriter(tx: Transaction, set: WorkingSet, now: Date): Writer {
   const read = async (wanted: Partial<Wanted>): Promise<void> => set.include(await loadRecords(tx, set.userId, wanted));
@@ -87,8 +79,8 @@ function openWriter(tx: Transaction, set: WorkingSet, now: Date): Writer {
  * The one way a user's records change: sync, the bot and imports all come through here. `work` runs under the
  * user's row lock, and the same transaction numbers what it changed and brings the reminders up to date.
  */
-export function writePlanner<Result>(deps: Deps, userId: string, work: (writer: Writer) => Promise<Result>): Promise<Result> {
-  return inTransaction(deps.db, async (tx) => {
+export async function writePlanner<Result>(deps: Deps, userId: string, work: (writer: Writer) => Promise<Result>): Promise<Result> {
+  const { outcome, wrote } = await inTransaction(deps.db, async (tx) => {
     const [locked] = await lockAccount(tx).execute({ userId });
     if (!locked)
       throw signedOut();
@@ -98,11 +90,12 @@ export function writePlanner<Result>(deps: Deps, userId: string, work: (writer: 
 
     const changed = set.changedEntries().map((entry, index) => ({ ...entry, record: { ...entry.record, version: locked.cursor + index + 1 } }));
     if (changed.length > 0) {
-      const account = { userId, cursor: locked.cursor + changed.length, taskCount: set.taskCount };
-      await saveRecords(tx, account, changed);
+      await saveRecords(tx, { userId, cursor: locked.cursor + changed.length, taskCount: set.taskCount }, changed);
       await updateSchedule(writer);
-      await advanceAccount(tx).execute(account);
     }
-    return result;
+    return { outcome: result, wrote: changed.length > 0 };
   });
+  if (wrote)
+    void deps.signals.announce(deps.db, userId);
+  return outcome;
 }
