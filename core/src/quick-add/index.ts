@@ -7,7 +7,7 @@ import { toTagName } from '../tasks/tags';
 import { MINUTE_MS } from '../time/days';
 import { wallClock } from '../time/zone';
 import { isEveningEvent } from './context';
-import { factsOf, repeats } from './grammar/facts';
+import { repeats } from './grammar/facts';
 import { Reader } from './grammar/reader';
 import { guessLanguage } from './lexicon';
 import { findPhrases } from './phrases';
@@ -16,8 +16,6 @@ import { matchesOf, takeFillers, titleOf } from './title';
 import { tokenize } from './tokens';
 
 export type { Match, QuickAddOptions, QuickAddResult, TextRange } from './types';
-
-const UNSCHEDULED = { dueDate: null, dueTime: null, repeatRule: null };
 
 let lastRead: { minute: number; timeZone: string; clock: WallClock } | undefined;
 
@@ -42,12 +40,12 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
   const clock = clockAt(now, timeZone);
   const language = guessLanguage(text, options.language);
   const dateOrder = options.dateOrder ?? (options.language === 'en' ? 'mdy' : 'dmy');
-  const tokens = tokenize(text, language, literal);
+  const tokens = tokenize(text, literal);
   const reader = new Reader(tokens, { now, timeZone, today: clock.day, dateOrder, language });
 
-  const phrases = findPhrases(reader);
-  const facts = factsOf(phrases.flat());
+  const { phrases, facts } = findPhrases(reader);
   const schedule = scheduleOf(facts, clock, isEveningEvent(tokens));
+  const tags = tokens.filter(token => token.kind === 'tag').map(token => toTagName(token.text));
   const priority = tokens.filter(token => token.kind === 'priority').at(-1);
 
   const taken: Taken = tokens.map(token => token.kind === 'tag' ? 'tag' : token === priority ? 'priority' : undefined);
@@ -57,9 +55,11 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
   const matches = matchesOf(tokens, taken);
   return {
     title: titleOf(text, matches),
-    tags: [...new Set(tokens.filter(token => token.kind === 'tag').map(token => toTagName(token.text)))],
+    tags: tags.length > 1 ? [...new Set(tags)] : tags,
     priority: Number(priority?.text.charAt(1) ?? 0) as Priority,
-    ...schedule ?? UNSCHEDULED,
+    dueDate: schedule?.dueDate ?? null,
+    dueTime: schedule?.dueTime ?? null,
+    repeatRule: schedule?.repeatRule ?? null,
     matches,
   };
 }

@@ -32,7 +32,7 @@ function series(facts: Facts, today: Day, soonest: Day): { first: Day; repeat: R
   const named = endsRepeat(facts) ? facts.day : facts.end;
   const [filling, start] = fillsCycle(facts, named) ? [named?.pattern, undefined] : [undefined, named?.day];
   const pattern = facts.pattern ?? filling ?? patternFrom(cycle?.unit ?? 'daily', start ?? today);
-  const first = firstOccurrence(pattern, start ?? soonest);
+  const first = pattern.unit === 'daily' ? start ?? soonest : firstOccurrence(pattern, start ?? soonest);
   const repeat: Repeat = {
     // A yearly rule takes its day from the deadline, unless that would lose 29 February.
     ...pattern.unit === 'yearly' && pattern.on?.date === partsOf(first).date ? { unit: 'yearly', on: null } : pattern,
@@ -44,7 +44,8 @@ function series(facts: Facts, today: Day, soonest: Day): { first: Day; repeat: R
 }
 
 /** Moves a weekday into the week that the line names. */
-function withinWeek({ week, ...facts }: Facts): Facts {
+function withinWeek(facts: Facts): Facts {
+  const { week } = facts;
   if (!week)
     return facts;
   const role = facts.day ? 'day' : 'end';

@@ -66,7 +66,10 @@ function takeStrandedSigns(tokens: readonly Token[], taken: Taken): void {
 }
 
 export function takeFillers(reader: Reader, taken: Taken): void {
-  takeLeadIn(reader, taken);
+  if (reader.tokens.some(token => means(token, 'remind')))
+    takeLeadIn(reader, taken);
+  if (!reader.tokens.some(token => token.kind === 'sign'))
+    return;
   takeEmptyBrackets(reader.tokens, taken);
   takeStrandedSigns(reader.tokens, taken);
 }
@@ -85,11 +88,14 @@ export function matchesOf(tokens: readonly Token[], taken: Taken): Match[] {
 }
 
 export function titleOf(text: string, matches: Match[]): string {
-  const kept = [0, ...matches.map(match => match.end)]
-    .map((start, index) => text.slice(start, matches[index]?.start))
-    .filter(part => part.trim() !== '');
-  return kept
-    .map((part, index) => (/^[.,;:!?)\]…]/.test(part) || /[([]$/.test(kept[index - 1] ?? '(') ? '' : ' ') + part.trim())
-    .join('')
-    .replace(/\s+/g, ' ');
+  let title = '';
+  let from = 0;
+  for (const { start, end } of [...matches, { start: text.length, end: text.length }]) {
+    const part = text.slice(from, start);
+    const words = part.trim();
+    if (words)
+      title += !title || /^[.,;:!?)\]…]/.test(part) || /[([]$/.test(title) ? words : ` ${words}`;
+    from = end;
+  }
+  return title.replace(/\s{2,}|[^\S ]/g, ' ');
 }

@@ -1,10 +1,10 @@
-import type { Language } from '../model/records';
 import type { Meanings } from './lexicon';
 import type { Sense } from './lexicon/senses';
 import type { TextRange } from './types';
 import { keyOf, lookUp, NO_MEANINGS, PREFIX } from './lexicon';
+import { CUE } from './lexicon/cues';
 
-export type Token = TextRange & Meanings & {
+export type Token = TextRange & Omit<Meanings, 'cues'> & {
   /** A literal is quoted, part of an idiom, or ruled out by the user. */
   kind: 'word' | 'digits' | 'sign' | 'tag' | 'priority' | 'literal';
   text: string;
@@ -14,6 +14,8 @@ export type Token = TextRange & Meanings & {
   /** Whether a match may begin or end here, which it may not inside a link, a file name or a phone number. */
   opens: boolean;
   closes: boolean;
+  /** The cues from here to the next unknown word. */
+  cuesAhead: number;
 };
 
 const TAG = /#[^\s#.,;:!?()[\]{}"«»“”…]+(?:\.[a-z\d]+)*/;
@@ -32,7 +34,7 @@ export function isSign(token: Token | undefined, signs: string): boolean {
 }
 
 export function means(token: Token | undefined, ...senses: Sense[]): boolean {
-  return token !== undefined && senses.some(sense => token.senses.has(sense));
+  return token !== undefined && token.entries.length > 0 && senses.some(sense => token.senses.has(sense));
 }
 
 export const isNumeral = (token: Token | undefined): boolean => token?.kind === 'digits' || means(token, 'number');
@@ -47,19 +49,18 @@ export function isCapitalised(token: Token | undefined): boolean {
   return token?.kind === 'word' && token.text.length > 1 && hasCapitals(token.text.charAt(0)) && !hasCapitals(token.text.slice(1));
 }
 
-function kindOf({ 0: text, 1: tag, 2: priority, 3: digits, 4: word }: RegExpExecArray): Token['kind'] {
+function kindOf({ 0: text, 1: tag, 2: priority, 3: digits, 4: word }: RegExpExecArray, opens: boolean): Token['kind'] {
   if (tag)
-    return NOT_A_TAG.test(text) ? 'word' : 'tag';
+    return opens && !NOT_A_TAG.test(text) ? 'tag' : 'word';
   if (priority)
     return 'priority';
   return digits ? 'digits' : word ? 'word' : 'sign';
 }
 
 /** Parts "щосереди" into "every" and "Wednesday", and "полвосьмого" into "half" and "eighth". */
-function splitPrefix(token: Token): Token[] {
-  const prefix = PREFIX.exec(token.key)?.[0];
-  const key = token.key.slice(prefix?.length);
-  if (!prefix || lookUp([token]) !== NO_MEANINGS || lookUp([{ key }]) === NO_MEANINGS)
+function splitPrefix(token: Token, prefix: string): Token[] {
+  const key = token.key.slice(prefix.length);
+  if (lookUp([token]) !== NO_MEANINGS || lookUp([{ key }]) === NO_MEANINGS)
     return [token];
   const middle = token.start + prefix.length;
   return [
@@ -75,11 +76,15 @@ function split(line: string): Token[] {
     const { 0: text, index: start } = found;
     const previous = tokens.at(-1);
     const glued = previous?.end === start;
-    const kind = kindOf(found);
     const opens = !glued || previous.kind === 'tag' || isSign(previous, PARTING) || (isSign(previous, '([') && previous.opens);
+    const kind = kindOf(found, opens);
     const key = kind === 'digits' ? text : keyOf(text);
-    const token = { kind, text, key, start, end: start + text.length, glued, opens, closes: true, entries, senses };
-    tokens.push(...splitPrefix(kind === 'tag' && !opens ? { ...token, kind: 'word' } : token));
+    const token = { kind, text, key, start, end: start + text.length, glued, opens, closes: true, entries, senses, cuesAhead: 0 };
+    const prefix = PREFIX.exec(key)?.[0];
+    if (prefix)
+      tokens.push(...splitPrefix(token, prefix));
+    else
+      tokens.push(token);
   }
   tokens.reduceRight<Token | undefined>((next, token) => {
     token.closes = !next?.glued || isSign(next, PARTING) || (isSign(next, '.:!?)]…') && next.closes) || next.key >= '\u2190';
@@ -95,7 +100,16 @@ function makeLiteral(token: Token): void {
   token.key = '';
 }
 
-export function tokenize(line: string, language: Language, literal: readonly TextRange[]): Token[] {
+function passCuesBack(tokens: Token[]): void {
+  for (let at = tokens.length - 2; at >= 0; at--) {
+    const token = tokens[at] as Token;
+    const length = token.entries.length > 0 ? token.entries[0]?.keys.length ?? 1 : Number(token.kind !== 'word');
+    for (let next = at + 1; next <= at + length && next < tokens.length; next++)
+      token.cuesAhead |= tokens[next]?.cuesAhead ?? 0;
+  }
+}
+
+export function tokenize(line: string, literal: readonly TextRange[]): Token[] {
   const tokens = split(line);
   if (literal.length > 0 || line.search(QUOTED) >= 0) {
     const isLiteral = new Uint8Array(line.length);
@@ -107,7 +121,7 @@ export function tokenize(line: string, language: Language, literal: readonly Tex
   }
 
   tokens.forEach((token, at) => {
-    const { entries, senses } = lookUp(tokens, at);
+    const { entries, senses, cues } = lookUp(tokens, at);
     const idiom = senses.has('idiom') && entries.find(entry => entry.sense === 'idiom');
     if (idiom) {
       tokens.slice(at, at + idiom.keys.length).forEach(makeLiteral);
@@ -115,6 +129,8 @@ export function tokenize(line: string, language: Language, literal: readonly Tex
     }
     token.entries = entries;
     token.senses = senses;
+    token.cuesAhead = token.kind === 'digits' ? cues | CUE.number : cues;
   });
+  passCuesBack(tokens);
   return tokens;
 }

@@ -5,6 +5,7 @@ import type { Month } from './months';
 import type { Reader } from './reader';
 import { plusDays, weekdayOf } from '../../time/days';
 import { GENITIVE, NOT_GENITIVE } from '../lexicon';
+import { CUE } from '../lexicon/cues';
 import { isNumeral } from '../tokens';
 import { isFirm, LIKELY, NEVER, repeats, SURE, WEAK } from './facts';
 import { anyMonth, dayIn, monthOfYear, namedMonth, relativeMonth, yearAfterDate } from './months';
@@ -43,7 +44,7 @@ function certaintyOfMonth(reader: Reader, lead?: Lead): Certainty {
 /** A day that does not exist, such as 30 February, stays in the title whole. */
 function found(reader: Reader, { month, on }: { month: Month; on: MonthDay }, certainty: Certainty): FoundDay {
   const day = dayIn(reader, month, on);
-  return day ? { ...day, certainty } : { day: month.first, certainty: NEVER };
+  return day ? { day: day.day, pattern: day.pattern, certainty } : { day: month.first, certainty: NEVER };
 }
 
 /** "March 15", "Mar. 15th, 2027", "March the twelfth". */
@@ -149,9 +150,10 @@ function workdayOfMonth(reader: Reader): FoundDay | undefined {
   return { day: weekday < 5 ? day : plusDays(day, isLast ? 4 - weekday : 7 - weekday), certainty: SURE };
 }
 
-const FORMS = [numericDate, monthThenDate, dateThenMonth, placeThenMonth, workdayOfMonth];
+const DATES = [numericDate, monthThenDate, dateThenMonth];
+const FORMS = [...DATES, placeThenMonth, workdayOfMonth];
 
 export function calendarDate(reader: Reader, lead?: Lead): FoundDay | undefined {
   const canStart = isNumeral(reader.peek()) || reader.sees('leadingMonth', 'article', 'ordinal', 'last', 'edge', 'inPeriod');
-  return canStart ? reader.best(FORMS, lead) : undefined;
+  return canStart ? reader.best(reader.nears(CUE.place) ? FORMS : DATES, lead) : undefined;
 }

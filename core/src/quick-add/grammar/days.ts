@@ -12,7 +12,7 @@ import { relativeDay } from './relative-days';
 const LEADS = ['until', 'by', 'on', 'from', 'for'] as const;
 
 function oneDay(reader: Reader, lead?: Lead): FoundDay | undefined {
-  return reader.best([calendarDate, relativeDay], lead);
+  return reader.peek()?.cuesAhead ? reader.best([calendarDate, relativeDay], lead) : undefined;
 }
 
 /** "Next month on the 20th", "наступного року 5 травня". */
@@ -71,15 +71,16 @@ function dayAfter(reader: Reader, lead?: Lead): Finding | undefined {
   const first = oneDay(reader, lead) ?? (lead === 'until' || lead === 'from' ? wholeMonth(reader) : undefined);
   if (!first)
     return undefined;
-  const { certainty, period, ...named } = reader.attempt(() => restated(reader, first)) ?? first;
+  const { day, pattern, certainty, period } = reader.attempt(() => restated(reader, first)) ?? first;
+  const named = { day, pattern };
   const isRange = !repeats(reader.known) && (lead === 'from' || !reader.sees('through')) && reader.attempt(() => rangeEnd(reader, first));
   // "Notes from Monday" and "move it from Monday to Friday" name no deadline.
   if (preposition?.doubtful && !(isRange && !isWeekday(first)) && !besideRepeat(reader))
     return undefined;
   reader.take('exactly', () => !reader.sees('at') || lead === 'by');
   if (lead !== 'from' && fillsCycle(reader.known, named))
-    return { facts: { pattern: named.pattern }, certainty, lead };
-  return { facts: { [lead === 'until' ? 'end' : period === 'week' ? 'week' : 'day']: named }, certainty, lead };
+    return { facts: { pattern }, certainty, lead };
+  return { facts: lead === 'until' ? { end: named } : period === 'week' ? { week: named } : { day: named }, certainty, lead };
 }
 
 const AFTER_EACH_LEAD = [...LEADS.map(lead => (reader: Reader) => dayAfter(reader, lead)), dayAfter];

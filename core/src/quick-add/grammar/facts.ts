@@ -40,10 +40,27 @@ export type Finding = { facts: Facts; certainty: Certainty; lead?: Lead };
 /** A finding and its tokens, `to` excluded. */
 export type Piece = Finding & { from: number; to: number };
 
+/** Spelled out, since objects of one shape are several times faster to make and read than spread ones. */
+export function joined(known: Facts, more: Facts): Facts {
+  return {
+    day: more.day ?? known.day,
+    end: more.end ?? known.end,
+    week: more.week ?? known.week,
+    clock: more.clock ?? known.clock,
+    part: more.part ?? known.part,
+    endOfDay: more.endOfDay ?? known.endOfDay,
+    cycle: more.cycle ?? known.cycle,
+    pattern: more.pattern ?? known.pattern,
+    fromDone: more.fromDone ?? known.fromDone,
+    lasting: more.lasting ?? known.lasting,
+  } satisfies Record<keyof Facts, unknown>;
+}
+
+export const NO_FACTS = joined({}, {});
 export const repeats = (facts: Facts): boolean => facts.cycle !== undefined || facts.pattern !== undefined;
 export const namesDay = (facts: Facts): boolean => (facts.day ?? facts.end ?? facts.week) !== undefined || repeats(facts);
 export const isWeekday = (named: NamedDay | undefined): boolean => named?.pattern?.unit === 'weekly';
-export const factsOf = (pieces: Piece[]): Facts => Object.assign({}, ...pieces.map(piece => piece.facts));
+export const factsOf = (pieces: Piece[]): Facts => pieces.reduce((known, piece) => joined(known, piece.facts), NO_FACTS);
 /** "For Friday" and "from Friday" are often part of the title; the other prepositions announce a deadline. */
 export const isFirm = (lead: Lead | undefined): boolean => lead !== undefined && lead !== 'for' && lead !== 'from';
 
@@ -53,8 +70,10 @@ export function fillsCycle({ cycle, pattern }: Facts, named: NamedDay | undefine
 }
 
 export function clash(known: Facts, more: Facts): boolean {
-  const both = { ...known, ...more };
-  const differs = (Object.keys(known) as (keyof Facts)[]).some(fact => both[fact] !== known[fact]);
+  if (known === NO_FACTS)
+    return false;
+  const both = joined(known, more);
+  const differs = (Object.keys(more) as (keyof Facts)[]).some(fact => known[fact] !== undefined && both[fact] !== known[fact]);
   const deadlines = [both.day, repeats(both) ? undefined : both.end].filter(Boolean);
   return differs || deadlines.length > 1 || (both.week !== undefined && !deadlines.every(isWeekday));
 }

@@ -4,7 +4,7 @@ import type { Pattern } from '../../tasks/repeat-rule';
 import type { NamedDay } from './facts';
 import type { Reader } from './reader';
 import { firstOccurrence } from '../../tasks/repeat-dates';
-import { dayFrom, monthStart, partsOf, plusMonths } from '../../time/days';
+import { dayFrom, monthStart, partsOf, plusMonths, twoDigits } from '../../time/days';
 import { cardinal, ordinal, within } from './numbers';
 
 /** A month, and how many months on to look if the day has passed in it: 12 for "May", 0 for "May 2027". */
@@ -12,6 +12,7 @@ export type Month = { first: Day; step: 0 | 1 | 12 };
 
 /** Leap years can be eight years apart. */
 const MOST_STEPS = 8;
+const SHORTEST_MONTH = 28;
 
 export const anyMonth = (reader: Reader): Month => ({ first: monthStart(reader.setting.today), step: 1 });
 
@@ -55,7 +56,8 @@ export function relativeMonth(reader: Reader): Month | undefined {
 export function dayIn(reader: Reader, { first, step }: Month, on: MonthDay): NamedDay | undefined {
   const monthly: Pattern = { unit: 'monthly', on };
   for (let steps = 0; steps <= (step && MOST_STEPS); steps++) {
-    const day = firstOccurrence(monthly, plusMonths(first, steps * step));
+    const start = steps > 0 ? plusMonths(first, steps * step) : first;
+    const day = typeof on === 'number' && on <= SHORTEST_MONTH ? start.slice(0, 8) + twoDigits(on) : firstOccurrence(monthly, start);
     const { month, date } = partsOf(day);
     if ((step > 0 && day < reader.setting.today) || (typeof on === 'number' && date !== on))
       continue;

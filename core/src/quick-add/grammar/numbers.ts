@@ -9,6 +9,8 @@ export function within(value: number | undefined, least: number, most: number): 
 
 /** "Twenty-five", "двадцять п’ятого": only the last word has the sense. */
 function spelled(reader: Reader, sense: 'number' | Ordinal): number | undefined {
+  if (!reader.sees('number'))
+    return reader.value(sense);
   return reader.attempt(() => {
     const tens = reader.value('number');
     if (!within(tens, 20, 90))
@@ -27,7 +29,7 @@ export function cardinal(reader: Reader): number | undefined {
 /** "5th", "5-го", "fifth". */
 export function ordinal(reader: Reader, sense: Ordinal): number | undefined {
   return reader.attempt(() => {
-    const digits = reader.digits(/^\d\d?$/);
+    const digits = reader.peek(1)?.glued && reader.digits(/^\d\d?$/);
     reader.gluedSign('-');
     return digits && reader.peek()?.glued && reader.takeValue('ending', sense) && Number(digits[0]);
   }) ?? spelled(reader, sense);

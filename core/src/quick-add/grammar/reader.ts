@@ -11,7 +11,6 @@ type Setting = { now: Date; timeZone: string; today: Day; dateOrder: DateOrder; 
 type Rule<T> = (reader: Reader, lead?: Lead) => T | undefined | false;
 
 export const DASHES = '-–—';
-const LONGEST_PIECE = 12;
 
 /** A position in a line's tokens. */
 export class Reader {
@@ -31,15 +30,9 @@ export class Reader {
     return means(this.peek(), ...senses);
   }
 
-  /** Whether this sense comes before the next unknown word. It lets a rule give up early. */
-  nears(...senses: Sense[]): boolean {
-    for (let offset = 0, known = 0; offset <= Math.min(known, LONGEST_PIECE); offset++) {
-      const token = this.peek(offset);
-      if (!token || means(token, ...senses))
-        return token !== undefined;
-      known = Math.max(known, offset + (token.entries[0]?.keys.length ?? Number(token.kind !== 'word')));
-    }
-    return false;
+  /** Whether one of these cues comes before the next unknown word. It lets a rule give up early. */
+  nears(cues: number): boolean {
+    return ((this.peek()?.cuesAhead ?? 0) & cues) !== 0;
   }
 
   /** Whether one of the last `reach` tokens, not counting an abbreviation's dot, has this sense. */
@@ -73,8 +66,13 @@ export class Reader {
     const token = this.peek();
     if (!token?.senses.has(sense))
       return undefined;
-    const fitting = token.entries.filter((each): each is Entry<S> => each.sense === sense && (accepts?.(each as Entry<S>) ?? true));
-    const entry = fitting.find(each => each.language === this.setting.language && each.keys.length === fitting[0]?.keys.length) ?? fitting[0];
+    const { language } = this.setting;
+    let entry: Entry<S> | undefined;
+    for (const each of token.entries as Entry<S>[]) {
+      const isBetter = !entry || (each.language === language && entry.language !== language && each.keys.length === entry.keys.length);
+      if (each.sense === sense && isBetter && (!accepts || accepts(each)))
+        entry = each;
+    }
     this.at += entry?.keys.length ?? 0;
     if (entry?.short)
       this.gluedSign('.');

@@ -4,6 +4,7 @@ import type { Lead, ValueOf } from '../lexicon/senses';
 import type { FoundDay } from './facts';
 import type { Reader } from './reader';
 import { monthStart, partsOf, plusDays, plusMonths, weekdayOf, weekStart } from '../../time/days';
+import { CUE } from '../lexicon/cues';
 import { isNumeral, isShouted } from '../tokens';
 import { isFirm, LIKELY, NEVER, SURE, WEAK } from './facts';
 import { plusSpan, span, spanAhead } from './spans';
@@ -23,6 +24,8 @@ function nearDay(reader: Reader, lead?: Lead): FoundDay | undefined {
 
 /** Not the exam "SAT", nor the watts of "60 Вт". */
 function weekdayName(reader: Reader): Entry<'weekday'> | undefined {
+  if (!reader.sees('weekday'))
+    return undefined;
   const isAcronym = isShouted(reader.peek()) && !isShouted(reader.peek(-1));
   const isUnit = isNumeral(reader.peek(-1)) && !reader.known.clock;
   return reader.take('weekday', entry => !(entry.doubtful && entry.short && (entry.language === 'en' ? isAcronym : isUnit)));
@@ -106,8 +109,11 @@ function daysAfterDay(reader: Reader): FoundDay | undefined {
   return from ? { day: plusSpan(from.day, length), certainty: SURE } : undefined;
 }
 
-const FORMS = [nearDay, weekday, weekend, period, daysAhead, daysAfterDay];
+const NAMED_FORMS = [nearDay, weekday, weekend];
+const FORMS = [...NAMED_FORMS, period, daysAhead, daysAfterDay];
 
 export function relativeDay(reader: Reader, lead?: Lead): FoundDay | undefined {
-  return reader.nears('nearDay', 'weekday', 'weekend', 'unit') ? reader.best(FORMS, lead) : undefined;
+  if (reader.nears(CUE.unit))
+    return reader.best(FORMS, lead);
+  return reader.nears(CUE.nearDay | CUE.weekday) ? reader.best(NAMED_FORMS, lead) : undefined;
 }

@@ -4,6 +4,7 @@ import type { Sense, Unit } from '../lexicon/senses';
 import type { Facts, Finding } from './facts';
 import type { Reader } from './reader';
 import { MAX_EVERY } from '../../tasks/repeat-rule';
+import { CUE } from '../lexicon/cues';
 import { isNumeral } from '../tokens';
 import { besideRepeat, calendarDate } from './calendar-dates';
 import { LIKELY, NEVER, repeats, SURE } from './facts';
@@ -135,6 +136,8 @@ function readsAsTimetable(first: Entry, weekdays: number[]): boolean {
 
 /** With no "every": "on Mondays", "по будням", "Mon/Wed/Fri", and the "Monday and Thursday" beside "weekly". */
 function bareWeekdays(reader: Reader): Finding | undefined {
+  if (!reader.nears(CUE.weekday))
+    return undefined;
   const isCounted = isNumeral(reader.peek(-1)) && !reader.known.clock;
   const isAskedAbout = reader.follows('whether', 6);
   const preposition = reader.sees('weekends') ? undefined : reader.take('onEach') ?? reader.take('on') ?? reader.take('at');
@@ -169,5 +172,5 @@ function refinement(reader: Reader): Finding | undefined {
 }
 
 export function repeat(reader: Reader): Finding | undefined {
-  return reader.best([afterEvery, afterOnce, adverb, bareWeekdays, refinement]);
+  return reader.best(reader.nears(CUE.repeat) ? [afterEvery, afterOnce, adverb, bareWeekdays, refinement] : [bareWeekdays, refinement]);
 }

@@ -5,6 +5,7 @@ import type { Reader } from './reader';
 import { MINUTE_MS, minutesOf, plusDays, plusMonths, weekdayOf } from '../../time/days';
 import { wallClock } from '../../time/zone';
 import { WHOLE_DAY } from '../day-parts';
+import { CUE } from '../lexicon/cues';
 import { isNumeral, means } from '../tokens';
 import { LIKELY, SURE } from './facts';
 import { cardinal, endsQuantity, within } from './numbers';
@@ -34,6 +35,8 @@ function count(reader: Reader): number | undefined {
 
 /** "3 days", "an hour and a half", "два с половиной часа", "тиждень". */
 export function term(reader: Reader): Term | undefined {
+  if (!reader.nears(CUE.unit))
+    return undefined;
   const whole = count(reader);
   const halfBefore = reader.take('andAHalf');
   // "3D" and "60W" are no spans, and an abbreviation needs its number.
@@ -115,8 +118,6 @@ function fromNow(reader: Reader): SpanAhead | undefined {
 
 /** "In 3 days", "two weeks from now", but not "in 2 days before the flight", which counts from something else. */
 export function spanAhead(reader: Reader): SpanAhead | undefined {
-  if (!reader.nears('unit'))
-    return undefined;
   const found = reader.best([afterPreposition, afterInOrFor, unitFirst, fromNow]);
   const next = reader.peek(1);
   return reader.sees('relativeTo') && !reader.sees('part') && !isNumeral(next) && !means(next, 'namedHour') ? undefined : found;
