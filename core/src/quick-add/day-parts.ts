@@ -8,7 +8,7 @@ export const WHOLE_DAY = 24 * 60;
 const PARTS: Record<DayPart, { usual: number; moved: [number, number] | null }> = {
   morning: { usual: 9, moved: null },
   lunch: { usual: 13, moved: [1, 6] },
-  afternoon: { usual: 15, moved: [1, 6] },
+  afternoon: { usual: 15, moved: [1, 8] },
   evening: { usual: 19, moved: [1, 12] },
   tonight: { usual: 19, moved: [5, 12] },
   night: { usual: 23, moved: [7, 12] },

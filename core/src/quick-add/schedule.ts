@@ -62,7 +62,8 @@ function spillsOver({ part }: Facts, minutes: number, hasPassed: boolean): boole
 export function scheduleOf(given: Facts, now: WallClock, isEveningEvent: boolean): Schedule | null {
   const facts = withinWeek(given);
   const { clock, part } = facts;
-  const usualPart = isEveningEvent && clock && clock.minutes < 11 * 60 ? 'evening' : 'afternoon';
+  // With no part of the day, an hour from 1 to 6 is after noon, as it is at lunch.
+  const usualPart = isEveningEvent && clock && clock.minutes < 11 * 60 ? 'evening' : 'lunch';
   const minutes = clock ?? part ? minutesIn(part ?? usualPart, clock) : null;
   const hasPassed = minutes !== null && minutes % WHOLE_DAY <= minutesOf(now.time);
   const soonest = hasPassed ? plusDays(now.day, 1) : now.day;

@@ -90,11 +90,14 @@ export function matchesOf(tokens: readonly Token[], taken: Taken): Match[] {
 export function titleOf(text: string, matches: Match[]): string {
   let title = '';
   let from = 0;
+  let space = '';
   for (const { start, end } of [...matches, { start: text.length, end: text.length }]) {
     const part = text.slice(from, start);
     const words = part.trim();
-    if (words)
-      title += !title || /^[.,;:!?)\]…]/.test(part) || /[([]$/.test(title) ? words : ` ${words}`;
+    if (words) {
+      title += /^[.,;:!?)\]…]/.test(part) ? words : space + words;
+      space = /[([]$/.test(part) ? '' : ' ';
+    }
     from = end;
   }
   return title.replace(/\s{2,}|[^\S ]/g, ' ');

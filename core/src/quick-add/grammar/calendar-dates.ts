@@ -10,7 +10,7 @@ import { isNumeral } from '../tokens';
 import { isFirm, LIKELY, NEVER, repeats, SURE, WEAK } from './facts';
 import { anyMonth, dayIn, monthOfYear, namedMonth, relativeMonth, yearAfterDate } from './months';
 import { cardinal, ordinal, within } from './numbers';
-import { numericDate } from './numeric-dates';
+import { numericDate, numericRange } from './numeric-dates';
 import { DASHES } from './reader';
 
 const EDGES = { start: 1, middle: 15, end: 'last' } as const;
@@ -28,10 +28,16 @@ function dateNumber(reader: Reader): number | undefined {
   return within(date, 1, 31) ? date : undefined;
 }
 
-/** The "-17" of "15-17 March". The deadline is the first day. */
-function skipRangeEnd(reader: Reader, first: number, inWords: boolean): void {
-  reader.attempt(() => (reader.gluedSign(DASHES) || (inWords && reader.take('through')))
-    && within(dateNumber(reader), first + 1, 31) && !reader.sees('meridiem'));
+/** The "-17" of "15-17 March". The deadline is the first day. Unless `isDate`, spaces part them: "room 5 - 12 March". */
+function skipRangeEnd(reader: Reader, first: number, isDate: boolean): void {
+  reader.attempt(() => {
+    const isGlued = reader.gluedSign(DASHES);
+    if (!isGlued && !(isDate && (reader.sign(DASHES) || reader.take('through'))))
+      return false;
+    reader.take('article');
+    return within(dateNumber(reader), first + 1, 31) && !reader.sees('meridiem')
+      && (isGlued || reader.sees('month', 'of', 'dateWord') || (reader.atBoundary() && !reader.sees('part')));
+  });
 }
 
 /** "May" and "march" in lower case are often verbs. */
@@ -53,7 +59,7 @@ function monthThenDate(reader: Reader, lead?: Lead): FoundDay | undefined {
   const month = reader.value('leadingMonth');
   if (!month || !certainty)
     return undefined;
-  reader.gluedSign('-');
+  reader.gluedSign('-/');
   reader.take('article');
   const isSpelled = reader.peek()?.kind === 'word';
   const on = dateNumber(reader);
@@ -68,15 +74,19 @@ type Spelling = { on: number } & Record<'hasArticle' | 'inDigits' | 'isOrdinal' 
 
 function withMonth(reader: Reader, { on, hasArticle, inDigits, isOrdinal, isGenitive, hasDateWord }: Spelling, lead?: Lead): FoundDay | undefined {
   const hasOf = reader.take('of', entry => !entry.doubtful) !== undefined;
-  reader.gluedSign('-/');
+  const isJoined = reader.gluedSign('-/');
+  // The dot of "23. October" may also end a sentence, so it needs a preposition or a year.
+  reader.attempt(() => inDigits && reader.gluedSign('.') && (isFirm(lead) || reader.ahead(() => namedMonth(reader)?.step === 0)));
   const certainty = certaintyOfMonth(reader, lead);
   // In "room 5 March 12" the month belongs to the number after it.
-  if (!isOrdinal && reader.ahead(() => monthThenDate(reader) && reader.atBoundary()))
+  if (!isOrdinal && !isJoined && reader.ahead(() => monthThenDate(reader) && reader.atBoundary()))
     return undefined;
   // Not "chapter 5 next month" or "first month".
-  const canBeRelative = hasDateWord || (isOrdinal && (hasOf || (reader.sees('which') && (inDigits || hasArticle || isGenitive))));
-  const month = (isOrdinal || inDigits ? reader.attempt(namedMonth) : undefined) ?? (canBeRelative ? relativeMonth(reader) : undefined);
-  return month && found(reader, { month, on }, certainty);
+  const canBeRelative = hasDateWord || (hasOf && (isOrdinal || (inDigits && reader.sees('which'))))
+    || (isOrdinal && reader.sees('which') && (inDigits || hasArticle || isGenitive));
+  const named = isOrdinal || inDigits ? reader.attempt(namedMonth) : undefined;
+  const month = named ?? (canBeRelative ? relativeMonth(reader) : undefined);
+  return month && found(reader, { month, on }, named || isOrdinal || hasDateWord ? certainty : LIKELY);
 }
 
 function certaintyWithoutMonth(reader: Reader, { on, hasArticle, inDigits, isOrdinal, isGenitive, hasDateWord }: Spelling, lead?: Lead): Certainty {
@@ -84,7 +94,7 @@ function certaintyWithoutMonth(reader: Reader, { on, hasArticle, inDigits, isOrd
   if (hasDateWord || (isGenitive && inDigits && NOT_GENITIVE.test(reader.peek()?.key ?? '')))
     return SURE;
   if (!isOrdinal)
-    return (lead === 'on' || hasArticle) && inDigits && besideRepeat(reader) ? WEAK : NEVER;
+    return (lead === 'on' || hasArticle) && inDigits && (besideRepeat(reader) || (hasArticle && isFirm(lead) && reader.known.clock)) ? WEAK : NEVER;
   if (isFirm(lead) || ((inDigits || on > 3) && (hasArticle || isGenitive || lead === 'for')))
     return LIKELY;
   return inDigits || ((hasArticle || isGenitive) && besideRepeat(reader)) ? WEAK : NEVER;
@@ -99,7 +109,7 @@ function dateThenMonth(reader: Reader, lead?: Lead): FoundDay | undefined {
   if (!on)
     return undefined;
   const isGenitive = isOrdinal && GENITIVE.test(reader.peek(-1)?.key ?? '');
-  skipRangeEnd(reader, on, lead === 'from');
+  skipRangeEnd(reader, on, lead === 'from' || (isOrdinal && !reader.follows('moving', 8)));
   const spelling = { on, hasArticle, inDigits, isOrdinal, isGenitive, hasDateWord: reader.take('dateWord') !== undefined };
   return reader.attempt(() => withMonth(reader, spelling, lead)) ?? reader.attempt(() => {
     const certainty = certaintyWithoutMonth(reader, spelling, lead);
@@ -108,6 +118,9 @@ function dateThenMonth(reader: Reader, lead?: Lead): FoundDay | undefined {
 }
 
 function monthAfterPlace(reader: Reader): Month | undefined {
+  const month = reader.value('inMonth');
+  if (month)
+    return monthOfYear(reader, month, yearAfterDate(reader));
   reader.take('of');
   reader.gluedSign('-');
   return reader.attempt(namedMonth) ?? relativeMonth(reader);
@@ -150,7 +163,7 @@ function workdayOfMonth(reader: Reader): FoundDay | undefined {
   return { day: weekday < 5 ? day : plusDays(day, isLast ? 4 - weekday : 7 - weekday), certainty: SURE };
 }
 
-const DATES = [numericDate, monthThenDate, dateThenMonth];
+const DATES = [numericDate, numericRange, monthThenDate, dateThenMonth];
 const FORMS = [...DATES, placeThenMonth, workdayOfMonth];
 
 export function calendarDate(reader: Reader, lead?: Lead): FoundDay | undefined {

@@ -23,6 +23,8 @@ function withinPeriod({ day, period }: FoundDay, { pattern, certainty }: FoundDa
 
 /** One day said in two ways: "Fri, 12 Mar", "Monday the 15th", "завтра, 11 березня", "15 марта (пн)". */
 function restated(reader: Reader, first: FoundDay): FoundDay | undefined {
+  if (!reader.peek()?.cuesAhead)
+    return undefined;
   const inBrackets = reader.sign('(');
   reader.sign(',');
   const lead = reader.take('on')?.sense;
@@ -54,6 +56,12 @@ function rangeEnd(reader: Reader, first: FoundDay): boolean {
   return last ? last.certainty >= LIKELY && (last.day > first.day || isWeekday(last)) && !besideRepeat(reader) : false;
 }
 
+/** Reads the rest of a range. The date that began at `start` may already have held it, as "13 to 15 July" does. */
+function takeRange(reader: Reader, first: FoundDay, { start, lead }: { start: number; lead?: Lead }): boolean {
+  const canGoOn = lead === 'from' || !reader.sees('through') || (!reader.sees('by', 'until') && !isWeekday(first) && !reader.follows('nearDay'));
+  return (canGoOn && reader.attempt(() => rangeEnd(reader, first))) || (lead === 'from' && reader.follows('through', reader.at - start));
+}
+
 /** A repeat can start or end with a bare month: "until June". */
 function wholeMonth(reader: Reader): FoundDay | undefined {
   reader.take('of');
@@ -68,15 +76,18 @@ function dayAfter(reader: Reader, lead?: Lead): Finding | undefined {
     return undefined;
   if (lead === 'by')
     reader.take('on');
+  const start = reader.at;
   const first = oneDay(reader, lead) ?? (lead === 'until' || lead === 'from' ? wholeMonth(reader) : undefined);
   if (!first)
     return undefined;
   const { day, pattern, certainty, period } = reader.attempt(() => restated(reader, first)) ?? first;
   const named = { day, pattern };
-  const isRange = !repeats(reader.known) && (lead === 'from' || !reader.sees('through')) && reader.attempt(() => rangeEnd(reader, first));
-  // "Notes from Monday" and "move it from Monday to Friday" name no deadline.
+  const isRange = !repeats(reader.known) && takeRange(reader, first, { start, lead });
+  // "Notes from Monday" and "from Monday to Friday" name no deadline.
   if (preposition?.doubtful && !(isRange && !isWeekday(first)) && !besideRepeat(reader))
     return undefined;
+  if (isRange && reader.follows('moving', reader.at - start + 5) && reader.follows('through', reader.at - start))
+    return { facts: {}, certainty: NEVER, lead };
   reader.take('exactly', () => !reader.sees('at') || lead === 'by');
   if (lead !== 'from' && fillsCycle(reader.known, named))
     return { facts: { pattern }, certainty, lead };

@@ -73,7 +73,9 @@ export function clash(known: Facts, more: Facts): boolean {
   if (known === NO_FACTS)
     return false;
   const both = joined(known, more);
-  const differs = (Object.keys(more) as (keyof Facts)[]).some(fact => known[fact] !== undefined && both[fact] !== known[fact]);
+  // "Today in an hour" names its day twice.
+  const restated = more.clock && more.day?.day === known.day?.day ? 'day' : undefined;
+  const differs = (Object.keys(more) as (keyof Facts)[]).some(fact => fact !== restated && known[fact] !== undefined && both[fact] !== known[fact]);
   const deadlines = [both.day, repeats(both) ? undefined : both.end].filter(Boolean);
   return differs || deadlines.length > 1 || (both.week !== undefined && !deadlines.every(isWeekday));
 }

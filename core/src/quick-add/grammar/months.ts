@@ -5,6 +5,7 @@ import type { NamedDay } from './facts';
 import type { Reader } from './reader';
 import { firstOccurrence } from '../../tasks/repeat-dates';
 import { dayFrom, monthStart, partsOf, plusMonths, twoDigits } from '../../time/days';
+import { isSign } from '../tokens';
 import { cardinal, ordinal, within } from './numbers';
 
 /** A month, and how many months on to look if the day has passed in it: 12 for "May", 0 for "May 2027". */
@@ -25,11 +26,12 @@ function spelledYear(reader: Reader): number | undefined {
   return within(years, 20, 99) ? 2000 + years : undefined;
 }
 
-/** ", 2027", "2027 року", "next year", but not the price in "15 марта 2000 грн". */
+/** ", 2027", "2027 року", "next year", the end of "21-Apr-27", but not the price in "15 марта 2000 грн". */
 export function yearAfterDate(reader: Reader): number | undefined {
   return reader.attempt(() => {
     reader.gluedSign(',-/');
-    const year = reader.take('century') ? spelledYear(reader) : Number(reader.digits(/^\d{4}$/)?.[0]);
+    const isShort = isSign(reader.peek(-1), '-/') && isSign(reader.peek(-3), '-/') && reader.follows('month', 2) && reader.peek()?.key.length === 2;
+    const year = isShort || reader.take('century') ? spelledYear(reader) : Number(reader.digits(/^\d{4}$/)?.[0]);
     return within(year, 1900, 2199) && (reader.take('yearWord') !== undefined || !reader.sees('measure')) && year;
   }) ?? reader.attempt(() => {
     reader.take('of');

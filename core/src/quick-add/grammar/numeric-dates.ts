@@ -1,10 +1,11 @@
 import type { Lead } from '../lexicon/senses';
 import type { Certainty, FoundDay, NamedDay } from './facts';
 import type { Reader } from './reader';
-import { isCapitalised, means } from '../tokens';
+import { isCapitalised, isSign, means } from '../tokens';
 import { isFirm, LIKELY, SURE, WEAK } from './facts';
 import { dayIn, monthOfYear } from './months';
 import { within } from './numbers';
+import { DASHES } from './reader';
 
 const YEAR_FIRST = /^((?:19|20|21)\d\d)([-./])(\d\d?)\2(\d\d?)$/;
 const YEAR_LAST = /^(\d\d?)([-./])(\d\d?)(?:\2((?:19|20|21)?\d\d))?$/;
@@ -60,4 +61,14 @@ export function numericDate(reader: Reader, lead?: Lead): FoundDay | undefined {
   const [month, date] = reader.setting.dateOrder === 'mdy' ? [first, second] : [second, first];
   const found = dayOf(reader, [month, date], year) ?? dayOf(reader, [date, month], year);
   return found && { ...found, certainty: certaintyOf(parts, lead, inEnglish) };
+}
+
+/** "14-15.10". The deadline is the first day. After "в" it is left to be read as hours. */
+export function numericRange(reader: Reader, lead?: Lead): FoundDay | undefined {
+  if (!isSign(reader.peek(1), DASHES) || lead === 'on' || isOtherNumber(reader, '.', lead))
+    return undefined;
+  const [first = ''] = reader.digits(/^\d\d?$/) ?? [];
+  const [, last, month = ''] = (reader.gluedSign(DASHES) && reader.digits(/^(\d\d)\.(\d\d)$/)) || [];
+  const found = Number(first) < Number(last) && !reader.atMeasure() ? dayOf(reader, [month, first]) : undefined;
+  return found && { ...found, certainty: LIKELY };
 }

@@ -6,7 +6,9 @@ import type { Reader } from './reader';
 import { monthStart, partsOf, plusDays, plusMonths, weekdayOf, weekStart } from '../../time/days';
 import { CUE } from '../lexicon/cues';
 import { isNumeral, isShouted } from '../tokens';
-import { isFirm, LIKELY, NEVER, SURE, WEAK } from './facts';
+import { calendarDate } from './calendar-dates';
+import { isFirm, isWeekday, LIKELY, NEVER, SURE, WEAK } from './facts';
+import { cardinal } from './numbers';
 import { plusSpan, span, spanAhead } from './spans';
 
 const [WEDNESDAY, FRIDAY, SATURDAY] = [2, 4, 5];
@@ -74,13 +76,14 @@ function period(reader: Reader, lead?: Lead): FoundDay | undefined {
   const { today } = reader.setting;
   reader.take('inPeriod');
   reader.take('article');
-  const named = reader.value('edge');
-  if (named) {
+  const abbreviated = reader.value('endOfPeriod');
+  const named = abbreviated ? 'end' : reader.value('edge');
+  if (named && !abbreviated) {
     reader.take('of');
     reader.take('article');
   }
-  const which = reader.value('which');
-  const unit = reader.take('unit', entry => !entry.doubtful)?.value;
+  const which = abbreviated ? undefined : reader.take('which', entry => !entry.doubtful || named !== undefined)?.value;
+  const unit = abbreviated ?? reader.take('unit', entry => !entry.doubtful)?.value;
   const ahead = reader.take('afterNext') ? 2 : Number(which !== undefined && which !== 'this');
   if ((unit !== 'week' && unit !== 'month' && unit !== 'quarter' && unit !== 'year') || (!named && !which && !ahead))
     return undefined;
@@ -88,7 +91,7 @@ function period(reader: Reader, lead?: Lead): FoundDay | undefined {
   const day = edgeOf(unit, edge, { today, ahead });
   const coming = day < today && edge !== 'end' && !which ? edgeOf(unit, edge, { today, ahead: 1 }) : notBefore(day, today);
   // In "meals for next week" and "спланировать следующую неделю" the period is the task's object.
-  const saysWhen = named !== undefined || isFirm(lead) || (reader.followsEnglish() ? lead !== 'for' : lead === 'from' || reader.follows('whenCase'));
+  const saysWhen = (named !== undefined && !abbreviated) || isFirm(lead) || (reader.followsEnglish() ? lead !== 'for' : lead === 'from' || reader.follows('whenCase'));
   return { day: coming, period: named ? undefined : unit, certainty: !saysWhen ? NEVER : which || isFirm(lead) ? SURE : LIKELY };
 }
 
@@ -105,12 +108,35 @@ function daysAfterDay(reader: Reader): FoundDay | undefined {
   const length = reader.sees('unit') ? undefined : span(reader);
   const from = length?.minutes === 0
     && reader.take('countedFrom', entry => !entry.doubtful || length.days === 7)
-    && reader.best([nearDay, weekday]);
-  return from ? { day: plusSpan(from.day, length), certainty: SURE } : undefined;
+    && reader.best([nearDay, weekday, calendarDate]);
+  return from && from.certainty !== NEVER && (from.certainty === SURE || isWeekday(from)) ? { day: plusSpan(from.day, length), certainty: SURE } : undefined;
 }
 
-const NAMED_FORMS = [nearDay, weekday, weekend];
-const FORMS = [...NAMED_FORMS, period, daysAhead, daysAfterDay];
+/** "Three Fridays from now". */
+function weekdaysAhead(reader: Reader): FoundDay | undefined {
+  const { today } = reader.setting;
+  const count = cardinal(reader);
+  const name = count ? reader.take('weekdayPlural') : undefined;
+  return count && name && reader.take('fromNow')
+    ? { day: plusDays(today, 7 * count - (weekdayOf(today) - name.value + 7) % 7), certainty: SURE }
+    : undefined;
+}
+
+/** "By the next business day". With no preposition it is a kind of delivery. */
+function nextWorkday(reader: Reader, lead?: Lead): FoundDay | undefined {
+  reader.take('article');
+  const length = isFirm(lead) && reader.takeValue('which', 'next') && reader.ahead(() => reader.takeValue('unit', 'workday')) && span(reader);
+  return length ? { day: plusSpan(reader.setting.today, length), certainty: LIKELY } : undefined;
+}
+
+/** "By the end of tomorrow", "до кінця п’ятниці". */
+function endOfNamedDay(reader: Reader, lead?: Lead): FoundDay | undefined {
+  reader.take('article');
+  return reader.takeValue('edge', 'end') && (reader.take('of') || isFirm(lead)) ? reader.best([nearDay, weekday], lead) : undefined;
+}
+
+const NAMED_FORMS = [nearDay, weekday, weekend, weekdaysAhead, endOfNamedDay];
+const FORMS = [...NAMED_FORMS, period, daysAhead, daysAfterDay, nextWorkday];
 
 export function relativeDay(reader: Reader, lead?: Lead): FoundDay | undefined {
   if (reader.nears(CUE.unit))

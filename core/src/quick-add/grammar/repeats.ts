@@ -7,10 +7,11 @@ import { MAX_EVERY } from '../../tasks/repeat-rule';
 import { CUE } from '../lexicon/cues';
 import { isNumeral } from '../tokens';
 import { besideRepeat, calendarDate } from './calendar-dates';
-import { LIKELY, NEVER, repeats, SURE } from './facts';
+import { LIKELY, namesDay, NEVER, repeats, SURE } from './facts';
 import { cardinal, ordinal, within } from './numbers';
 import { DASHES } from './reader';
 import { span, term } from './spans';
+import { time } from './times';
 
 const WORKDAYS = [0, 1, 2, 3, 4];
 const WEEKEND = [5, 6];
@@ -129,6 +130,14 @@ function adverb(reader: Reader): Finding | undefined {
     : { facts: { cycle: reader.known.cycle ?? DAILY, part: word.value }, certainty: SURE };
 }
 
+/** "Mornings at 9". With no hour they are a noun, and with a count a stay. */
+function partsAtHour(reader: Reader): Finding | undefined {
+  const part = reader.sees('partPlural') && !namesDay(reader.known) && !isNumeral(reader.peek(-1)) && reader.value('partNoun');
+  return part && reader.ahead(() => reader.sees('at') && time(reader) && reader.atBoundary())
+    ? { facts: { cycle: DAILY, part }, certainty: LIKELY }
+    : undefined;
+}
+
 /** "Mon/Wed" and "з понеділка по п’ятницю" recur. "Tuesday and Thursday" may be two days of one week. */
 function readsAsTimetable(first: Entry, weekdays: number[]): boolean {
   return first.sense === 'from' ? weekdays.length > 4 && !first.doubtful : first.short || weekdays.length > 2;
@@ -140,14 +149,15 @@ function bareWeekdays(reader: Reader): Finding | undefined {
     return undefined;
   const isCounted = isNumeral(reader.peek(-1)) && !reader.known.clock;
   const isAskedAbout = reader.follows('whether', 6);
-  const preposition = reader.sees('weekends') ? undefined : reader.take('onEach') ?? reader.take('on') ?? reader.take('at');
+  const preposition = reader.sees('weekends') ? undefined : reader.take('onEach') ?? reader.take('on') ?? reader.take('at', entry => !entry.doubtful);
   const first = reader.peek()?.entries.find(entry => LIST_STARTS.includes(entry.sense));
   const weekdays = first && weekdayList(reader);
   if (!weekdays)
     return undefined;
-  const isPlural = (first.sense !== 'weekday' && first.sense !== 'from') || (first.short && preposition?.sense === 'onEach');
+  const isPlural = (first.sense !== 'weekday' && first.sense !== 'from') || (first.short && preposition?.sense === 'onEach')
+    || reader.sees('partPlural');
   // "5 working days", "трудовые будни".
-  const isNoun = !preposition && (isCounted || (first.doubtful && !isNumeral(reader.peek())));
+  const isNoun = !preposition && (isCounted || (first.doubtful && !isNumeral(reader.peek()) && !reader.sees('partPlural')));
   if (isPlural ? isNoun : weekdays.length === 1)
     return undefined;
   const isRepeat = !isAskedAbout && (isPlural || readsAsTimetable(first, weekdays) || besideRepeat(reader));
@@ -172,5 +182,5 @@ function refinement(reader: Reader): Finding | undefined {
 }
 
 export function repeat(reader: Reader): Finding | undefined {
-  return reader.best(reader.nears(CUE.repeat) ? [afterEvery, afterOnce, adverb, bareWeekdays, refinement] : [bareWeekdays, refinement]);
+  return reader.best(reader.nears(CUE.repeat) ? [afterEvery, afterOnce, adverb, partsAtHour, bareWeekdays, refinement] : [bareWeekdays, refinement]);
 }

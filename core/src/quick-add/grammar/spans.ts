@@ -5,6 +5,7 @@ import type { Reader } from './reader';
 import { MINUTE_MS, minutesOf, plusDays, plusMonths, weekdayOf } from '../../time/days';
 import { wallClock } from '../../time/zone';
 import { WHOLE_DAY } from '../day-parts';
+import { INFINITIVE } from '../lexicon';
 import { CUE } from '../lexicon/cues';
 import { isNumeral, means } from '../tokens';
 import { LIKELY, SURE } from './facts';
@@ -26,11 +27,14 @@ const MOST_TERMS = 3;
 type Term = { count: number; unit: Unit };
 
 function count(reader: Reader): number | undefined {
+  if (reader.sees('amount'))
+    return reader.value('amount');
   const decimal = reader.digits(/^(\d{1,3})[.,](\d\d?)$/);
   const least = decimal ? Number(`${decimal[1]}.${decimal[2]}`) : cardinal(reader);
   // "In 2-3 days" is due in two.
-  reader.attempt(() => least !== undefined && reader.gluedSign(DASHES) && within(cardinal(reader), least + 1, 999));
-  return least ?? reader.value('amount');
+  reader.attempt(() => least !== undefined && (reader.gluedSign(DASHES) || reader.take('or') || reader.take('through'))
+    && within(cardinal(reader), least + 1, 999));
+  return least;
 }
 
 /** "3 days", "an hour and a half", "два с половиной часа", "тиждень". */
@@ -101,10 +105,19 @@ function afterInOrFor(reader: Reader): SpanAhead | undefined {
   return length && length.months < 3 ? { ...length, certainty: LIKELY } : undefined;
 }
 
-/** "Минут через двадцать". */
+/** "Оплатить в течение недели" sets a limit, while "пить в течение недели" only lasts. */
+function withinLimit(reader: Reader): SpanAhead | undefined {
+  const verb = reader.sees('lasting') ? reader.tokens.slice(Math.max(0, reader.at - 6), reader.at).reverse().find(token => INFINITIVE.test(token.key)) : undefined;
+  const length = means(verb, 'oneOff') && reader.take('lasting') && span(reader);
+  // "В течение дня" is today.
+  return length && length.days !== 1 ? { ...length, certainty: SURE } : undefined;
+}
+
+/** "Минут через двадцать", "через минут двадцать". */
 function unitFirst(reader: Reader): SpanAhead | undefined {
+  const isLed = reader.attempt(() => reader.take('in') && reader.sees('unitsOf'));
   const unit = reader.take('unit', entry => entry.language !== 'en')?.value;
-  const times = unit && (reader.take('in') ?? reader.take('inOrFor')) && cardinal(reader);
+  const times = unit && (isLed ?? reader.take('in') ?? reader.take('inOrFor')) && cardinal(reader);
   if (!times || unit === 'workday' || reader.sees('unit'))
     return undefined;
   const { months = 0, days = 0, minutes = 0 } = SIZES[unit];
@@ -118,7 +131,7 @@ function fromNow(reader: Reader): SpanAhead | undefined {
 
 /** "In 3 days", "two weeks from now", but not "in 2 days before the flight", which counts from something else. */
 export function spanAhead(reader: Reader): SpanAhead | undefined {
-  const found = reader.best([afterPreposition, afterInOrFor, unitFirst, fromNow]);
+  const found = reader.best([afterPreposition, afterInOrFor, withinLimit, unitFirst, fromNow]);
   const next = reader.peek(1);
   return reader.sees('relativeTo') && !reader.sees('part') && !isNumeral(next) && !means(next, 'namedHour') ? undefined : found;
 }

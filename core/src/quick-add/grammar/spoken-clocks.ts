@@ -3,6 +3,7 @@ import type { Lead } from '../lexicon/senses';
 import type { Certainty, FoundClock } from './facts';
 import type { Reader } from './reader';
 import { HALF_DAY } from '../day-parts';
+import { CUE } from '../lexicon/cues';
 import { isNumeral, means } from '../tokens';
 import { isFirm, LIKELY, NEVER, SURE, WEAK } from './facts';
 import { cardinal, endsQuantity, ordinal, within } from './numbers';
@@ -29,6 +30,21 @@ function expectsQuantity(reader: Reader, lead?: Lead): boolean {
   return lead !== 'at' && (endsRange || reader.follows('arithmetic', 6));
 }
 
+/** A numbered thing takes no article unless it is a make: "chapter 8" and "the Pixel 8", but never "the bank 8". */
+function numbersNothing({ tokens }: Reader, at: number): boolean {
+  const noun = tokens[at - 1];
+  return !noun || means(noun, 'appointment', 'eveningEvent')
+    || (noun.kind === 'word' && noun.text === noun.key && noun.entries.length === 0 && means(tokens[at - 2], 'article'));
+}
+
+/** "Dentist 9 tomorrow morning" and "11ish", but not "chapter 9 tomorrow morning" or "10ish apples". */
+function isBareHour(reader: Reader, start: number): boolean {
+  if (reader.peek()?.glued)
+    return reader.ahead(() => reader.take('exactly') && (reader.atBoundary() || reader.sees('nearDay', 'partOfToday', 'weekday')));
+  return reader.nears(CUE.part) && numbersNothing(reader, start) && reader.ahead(() =>
+    (reader.take('nearDay') ?? reader.take('which') ? reader.take('partNoun') : reader.take('part') ?? reader.take('partOfToday'))?.language === 'en');
+}
+
 type Hour = { hour: number; isOrdinal: boolean; isDoubtful: boolean; hourWord?: Entry; minute?: number };
 
 function certaintyOf({ hour, isOrdinal, isDoubtful, hourWord, minute }: Hour, reader: Reader, lead?: Lead): Certainty {
@@ -49,6 +65,7 @@ function certaintyOf({ hour, isOrdinal, isDoubtful, hourWord, minute }: Hour, re
 
 /** "5", "five thirty", "5 o'clock", "о сьомій", "в 9 часов 15 минут". */
 function hourFirst(reader: Reader, lead?: Lead): FoundClock | undefined {
+  const start = reader.at;
   const first = reader.peek();
   const isQuantity = expectsQuantity(reader, lead);
   const couldBeRate = endsQuantity(reader.peek(-2)) && !reader.known.day && !reader.followsEnglish();
@@ -64,8 +81,18 @@ function hourFirst(reader: Reader, lead?: Lead): FoundClock | undefined {
       reader.gluedSign('-');
     return minutesAfterHour(reader);
   });
-  const certainty = certaintyOf({ hour, isOrdinal: asOrdinal !== undefined, isDoubtful, hourWord, minute }, reader, lead);
+  const certainty = !lead && within(hour, 1, 12) && isBareHour(reader, start)
+    ? LIKELY
+    : certaintyOf({ hour, isOrdinal: asOrdinal !== undefined, isDoubtful, hourWord, minute }, reader, lead);
   return clockOf(first.kind === 'digits' ? first.key : String(hour), String(minute ?? 0), certainty);
+}
+
+/** "Без двадцати пять" is twenty to five, unless another hour follows. */
+function minutesShort(reader: Reader): number | undefined {
+  return reader.attempt(() => {
+    const minutes = cardinal(reader);
+    return (isNumeral(reader.peek()) || reader.sees('unit', 'to', 'hourOrdinal', 'namedHour')) && minutes;
+  }) ?? reader.value('number');
 }
 
 /** "Half past four", "ten to six", "пів на восьму", "за чверть шоста", "без пяти час", "двадцать минут шестого". */
@@ -73,7 +100,7 @@ function minutesFirst(reader: Reader, lead?: Lead): FoundClock | undefined {
   const without = reader.take('without');
   const inDigits = reader.peek()?.kind === 'digits';
   const fraction = reader.take('clockFraction', entry => !entry.doubtful || isFirm(lead));
-  const offset = fraction?.value ?? cardinal(reader);
+  const offset = fraction?.value ?? (without ? minutesShort(reader) : cardinal(reader));
   if (!within(offset, 1, 30))
     return undefined;
   const isMinutes = fraction !== undefined || reader.takeValue('unit', 'minute');

@@ -51,7 +51,9 @@ function compact(reader: Reader, lead?: Lead): FoundClock | undefined {
     return undefined;
   const isPadded = hour.length === 2 && hour.startsWith('0');
   const isLikely = (lead === 'at' && (hour.length === 2 || Number(hour) >= 6)) || (isPadded && isFirm(lead));
-  return clockOf(hour, minute, isLikely ? LIKELY : isPadded ? WEAK : NEVER);
+  // After a day, "1430" is a time, while "1500" may be a sum and "2030" a year.
+  const isQuarter = within(Number(hour), 10, 18) && ['15', '30', '45'].includes(minute);
+  return clockOf(hour, minute, isLikely ? LIKELY : isPadded || isQuarter ? WEAK : NEVER);
 }
 
 export const WRITTEN_CLOCKS = [withColon, withDot, withLetterOrDash, compact];

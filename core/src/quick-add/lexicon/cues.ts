@@ -9,9 +9,9 @@ const SENSES: [number, Sense[]][] = [
   [CUE.place, ['edge', 'last', 'ordinal', 'ending']],
   [CUE.nearDay, ['nearDay']],
   [CUE.weekday, ['weekday', 'weekdayPlural', 'workdays', 'weekend', 'weekends']],
-  [CUE.unit, ['unit']],
+  [CUE.unit, ['unit', 'endOfPeriod']],
   [CUE.part, ['part', 'partNoun', 'partOfToday', 'endOfDay']],
-  [CUE.repeat, ['every', 'other', 'once', 'frequency', 'partEachDay', 'fromDone']],
+  [CUE.repeat, ['every', 'other', 'once', 'frequency', 'partEachDay', 'partPlural', 'fromDone']],
 ];
 
 export function cuesOf(senses: ReadonlySet<Sense>): number {

@@ -24,6 +24,10 @@ type Values = {
   month: number;
   /** A month that may stand before its day. */
   leadingMonth: number;
+  /** The "в марте" of "первый вторник в марте". */
+  inMonth: number;
+  /** "EOM". */
+  endOfPeriod: Unit;
   which: 'this' | 'coming' | 'next';
   edge: 'start' | 'middle' | 'end';
   meridiem: 'am' | 'pm';
@@ -40,8 +44,8 @@ type Values = {
 
 type DayWord = 'article' | 'of' | 'inPeriod' | 'whenCase' | 'last' | 'afterNext' | 'weekend' | 'dateWord' | 'century' | 'yearWord' | 'endOfDay';
 type ClockWord = 'atOnly' | 'after' | 'between' | 'hourWord' | 'exactly' | 'early' | 'past' | 'to' | 'toward' | 'without';
-type SpanWord = 'in' | 'inOrFor' | 'fromNow' | 'countedFrom' | 'andAHalf' | 'spanEnd' | 'relativeTo';
-type RepeatWord = 'every' | 'once' | 'other' | 'onEach' | 'workdays' | 'weekends' | 'except' | 'lasting' | 'fromDone';
+type SpanWord = 'in' | 'inOrFor' | 'fromNow' | 'countedFrom' | 'andAHalf' | 'unitsOf' | 'spanEnd' | 'relativeTo';
+type RepeatWord = 'every' | 'once' | 'other' | 'onEach' | 'workdays' | 'weekends' | 'partPlural' | 'except' | 'lasting' | 'fromDone';
 type Joiner = 'and' | 'or' | 'through';
 type TitleWord = 'remind' | 'please' | 'remindOf' | 'abbreviation';
 
@@ -69,6 +73,12 @@ type ContextWord
     | 'account'
   /** The days after it are asked about: "check if they open on Sundays". */
     | 'whether'
+  /** The days after it are an old and a new one: "move it from 3 to 5 May". */
+    | 'moving'
+  /** Is done once, so a span after it is a limit: "оплатить в течение недели". */
+    | 'oneOff'
+  /** Is never numbered, so a number after it can be an hour: "dentist 9 tomorrow morning". */
+    | 'appointment'
   /** Opens a line whose hour is in the evening: "Dinner at 7". */
     | 'eveningEvent';
 
