@@ -11,7 +11,7 @@ import { test as base, expect } from './fixtures';
 const test = base.extend<object, { webRoot: string }>({
   webRoot: [async ({ browserName }, provide) => {
     const copy = await mkdtemp(path.join(tmpdir(), `pora-${browserName}-`));
-    await cp(WEB_ROOT, copy, { recursive: true, filter: file => !/\.(?:br|gz)$/.test(file) });
+    await cp(WEB_ROOT, copy, { recursive: true });
     await provide(copy);
     await rm(copy, { recursive: true });
   }, { scope: 'worker' }],
@@ -130,6 +130,8 @@ test('a release is taken up out of sight, and not while something is being typed
   const name = `release-${crypto.randomUUID()}`;
   await writeFile(index, (await readFile(index, 'utf8')).replace('</head>', `<meta name="${name}"></head>`));
   await writeServiceWorker(webRoot);
+  for (const stale of ['index.html.br', 'index.html.gz', 'sw.js.br', 'sw.js.gz'])
+    await rm(path.join(webRoot, stale), { force: true });
   const newRelease = page.locator(`meta[name=${name}]`);
 
   const oldWorker = await page.evaluateHandle(() => navigator.serviceWorker.controller);
