@@ -85,3 +85,13 @@ it('opens Quick Add with the keyboard, and keeps its line when it is dismissed',
   await press('Save');
   expect(phone.server.find('Buy stamps')).toMatchObject({ priority: 2, dueDate: '2027-03-11', dueTime: '09:00' });
 });
+
+it('closes two sheets at once, which on iOS must not both be Modals or the app can freeze', async () => {
+  await open('/habits');
+  await press('New habit');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Walk');
+  await close();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+  await press('Discard');
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
