@@ -128,10 +128,13 @@ describe('when the device is full', () => {
 
   it('still shows a sent edit after a restart offline, and gives up its copy only to make room for a new one', async () => {
     const { phone } = await twoDevices(world);
-    phone.add('task', { title: 'Sent' });
-    phone.storage.room = { records: 0, shelves: phone.storage.used('shelves') };
+    phone.storage.room.records = 0;
+    phone.add('habit', { name: 'Walk' });
+    const id = phone.add('task', { title: 'Draft' });
+    (await phone.sync()).edit('task', id, { title: 'Sent' });
     await (await phone.sync()).open();
     expect(titles(phone)).toEqual(['Sent']);
+    phone.storage.room.shelves = phone.storage.used('shelves');
     (await phone.sync()).add('task', { title: 'Next' });
     expect(titles(phone)).toEqual(['Next', 'Sent']);
   });

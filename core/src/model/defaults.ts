@@ -14,6 +14,21 @@ export const DEFAULT_SETTINGS = {
   chatCapture: false,
 } as const;
 
+/** A task with nothing filled in, as a new one starts and an erased one ends. */
+export const BLANK_TASK = {
+  notes: '',
+  status: 'todo',
+  priority: 0,
+  dueDate: null,
+  dueTime: null,
+  allDay: false,
+  repeatRule: null,
+  ignoreQuietHours: false,
+  nagMinutes: null,
+  reminderFailedAt: null,
+  completedAt: null,
+} as const;
+
 /** Only signing in makes a user and their settings. */
 type Creatable = Exclude<Entity, 'user' | 'settings'>;
 type Origin = { userId: string; at: Instant };
@@ -29,19 +44,9 @@ export const DEFAULTS: { [E in Creatable]: (origin: Origin, given: { categoryId?
   task: ({ userId, at }, given) => ({
     categoryId: given.categoryId ?? inboxId(userId),
     parentId: null,
-    notes: '',
-    status: 'todo',
-    priority: 0,
-    dueDate: null,
-    dueTime: null,
-    allDay: false,
-    repeatRule: null,
+    ...BLANK_TASK,
     reminderOffsets: [0],
-    ignoreQuietHours: false,
-    nagMinutes: null,
-    reminderFailedAt: null,
     sortIndex: sortIndexAt(at),
-    completedAt: null,
     removal: null,
     pristine: false,
   }),

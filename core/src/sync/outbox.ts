@@ -29,6 +29,7 @@ export class Outbox {
   private entries: OutboxEntry[] = [];
   /** Keys of the acknowledged entries that are still on the shelf. */
   private readonly sent = new Set<string>();
+  private lastPosition = 0;
 
   constructor(private readonly shelf: Shelf<OutboxEntry>, private readonly newId: () => string) {}
 
@@ -49,14 +50,14 @@ export class Outbox {
     const found = itemsOn(this.shelf, this.shelf.keys().filter(key => !known.has(key) && !this.sent.has(key)));
     if (found.length > 0)
       this.entries = [...this.entries, ...found].sort((a, b) => compareText(a.key, b.key));
+    this.lastPosition = Math.max(this.lastPosition, Number.parseInt(found.at(-1)?.key ?? '0', 10));
     return found.flatMap(entry => entry.changes);
   }
 
   /** Stores all of the changes, or throws and stores none. */
   add(changes: Change[]): void {
-    let position = Number.parseInt(this.entries.at(-1)?.key ?? '0', 10);
     const added = [...pushSized(changes, change => [change])]
-      .map(run => ({ key: `${String(++position).padStart(10, '0')}-${this.newId()}`, changes: run }));
+      .map(run => ({ key: `${String(++this.lastPosition).padStart(10, '0')}-${this.newId()}`, changes: run }));
     try {
       added.forEach(entry => this.shelf.put(entry));
     }

@@ -1,26 +1,10 @@
 import type { Change, FieldsOf } from '../model/changes';
 import type { Task } from '../model/records';
+import { BLANK_TASK } from '../model/defaults';
 import { ChangeRefused } from './protocol';
 
-const TOMBSTONE = {
-  title: '',
-  notes: '',
-  status: 'todo',
-  priority: 0,
-  dueDate: null,
-  dueTime: null,
-  allDay: false,
-  repeatRule: null,
-  reminderOffsets: [],
-  ignoreQuietHours: false,
-  nagMinutes: null,
-  reminderFailedAt: null,
-  completedAt: null,
-  removal: 'erased',
-} satisfies Partial<Task>;
-
 export function tombstoneOf(task: Task): Task {
-  return { ...task, ...TOMBSTONE };
+  return { ...task, ...BLANK_TASK, title: '', reminderOffsets: [], removal: 'erased' };
 }
 
 /** Makes the fields that depend on each other agree again, after `written` went into the task. */
