@@ -13,7 +13,7 @@ export function serveWebhook(app: FastifyInstance, { config, telegram }: Deps, i
     return;
   app.post<{ Body: Update }>(WEBHOOK_PATH, {
     // Every user's updates come from the same few addresses.
-    config: { rateLimit: { max: 60_000, timeWindow: '1 minute' } },
+    config: { rateLimit: { max: 60_000 } },
     schema: { body: { type: 'object', required: ['update_id'], properties: { update_id: { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER } } } },
     async preParsing(request) {
       // Digests, so that the time the comparison takes says nothing about the secret.

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { deleteAccount } from '../services/account/delete-account';
 import { listDevices } from '../services/account/devices';
 import { endSession } from '../services/auth/sessions';
-import { smallCalls } from './small-calls';
+import { smallCalls } from './limits';
 
 export function accountRoutes(api: Api, deps: Deps): void {
   api.get('/devices', smallCalls(120), request => listDevices(deps, request.caller));

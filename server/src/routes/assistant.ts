@@ -8,7 +8,7 @@ import { Refusal } from '../lib/errors';
 import { aiAllowance } from '../services/assistant/allowance';
 import { proposeSteps, summarize } from '../services/assistant/ask-ai';
 import { AUDIO_BYTES, audioTooLarge, transcribe } from '../services/assistant/transcribe';
-import { smallCalls } from './small-calls';
+import { smallCalls } from './limits';
 
 function refuseUpload(): never {
   throw new Refusal(400, 'invalid_request', 'file: Send the recording as multipart form data');

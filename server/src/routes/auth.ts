@@ -7,8 +7,8 @@ import { z } from 'zod';
 import { issueLoginCode, pollLogin } from '../services/auth/login-codes';
 import { checkedAddress, mailLoginCode } from '../services/auth/mail-link';
 import { endSession, issueToken } from '../services/auth/sessions';
+import { smallCalls } from './limits';
 import { limitMail } from './mail-limits';
-import { smallCalls } from './small-calls';
 
 export function authRoutes(api: Api, deps: Deps): void {
   const withinMailLimits = limitMail(api);

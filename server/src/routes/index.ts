@@ -9,11 +9,12 @@ import { requireSignIn } from './api';
 import { assistantRoutes } from './assistant';
 import { authRoutes } from './auth';
 import { calendarFeedRoutes } from './calendar-feed';
+import { exportRoutes } from './export';
 import { importRoutes } from './import';
 import { statusRoutes } from './status';
 import { syncRoutes } from './sync';
 
-const ROUTES = [statusRoutes, authRoutes, syncRoutes, accountRoutes, assistantRoutes, importRoutes, calendarFeedRoutes];
+const ROUTES = [statusRoutes, authRoutes, syncRoutes, accountRoutes, assistantRoutes, importRoutes, exportRoutes, calendarFeedRoutes];
 
 export async function serveApi(app: FastifyInstance, deps: Deps): Promise<void> {
   await app.register(async (api: Api) => {

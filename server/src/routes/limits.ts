@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance, FastifyRequest } from 'fastify';
 import multipart from '@fastify/multipart';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE_MS } from '@pora/core/time/days';
@@ -12,6 +12,11 @@ const CALLERS_REMEMBERED = 50_000;
 /** The limiter runs after sign-in is checked, so only a public route has no caller. */
 function callerKey({ caller, ip }: Pick<FastifyRequest, 'ip'> & Partial<FastifyRequest>): string {
   return caller?.userId ?? normalizeIP(ip);
+}
+
+/** The limits of a route whose JSON body is a few short fields at most. */
+export function smallCalls(perMinute: number, config?: FastifyContextConfig): { bodyLimit: number; config: FastifyContextConfig } {
+  return { bodyLimit: 4096, config: { ...config, rateLimit: { max: perMinute } } };
 }
 
 /** Limits every route that is added after it. Each process counts for itself. */

@@ -1,7 +1,6 @@
 import type { Deps } from '../services/deps';
 import type { Api } from './api';
 import { LIMITS } from '@pora/core/model/limits';
-import { MINUTE_MS } from '@pora/core/time/days';
 import { z } from 'zod';
 import { exchange } from '../services/sync/exchange';
 import { waitForChange } from '../services/sync/wait-for-change';
@@ -11,7 +10,7 @@ export function syncRoutes(api: Api, deps: Deps): void {
   const queued = { ...deps, queue: new WriteQueue(deps) };
 
   api.post('/sync', {
-    config: { rateLimit: { max: 200_000, timeWindow: MINUTE_MS } },
+    config: { rateLimit: { max: 200_000 } },
     bodyLimit: 4 * LIMITS.pushCharacters,
     schema: {
       body: z.object({

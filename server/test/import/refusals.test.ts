@@ -38,7 +38,10 @@ it.each([
   ['an archive of too many files', () => zipOf('', 2001), 413, '2,000'],
   ['too many tasks', () => `TYPE,CONTENT\n${'task,A\n'.repeat(100_001)}`, 413, '100,000'],
   ['too many checklist items', () => tickTickCsv([{ 'Title': 'A', 'Is Check list': 'Y', 'Content': '▫A'.repeat(100_000) }]), 413, '100,000'],
-  ['an export with too many records', () => `{"formatVersion":1,"tasks":[${'{},'.repeat(2_000_000)}{}]}`, 413, '500,000'],
+  ['an export with too many records', () => `{"formatVersion":1,"reminders":[${'{},'.repeat(2_000_000)}{}]}`, 413, '500,000'],
+  ['an export at its first bad row', () => `{"formatVersion":1,"tasks":[${'{},'.repeat(2_000_000)}`, 400, 'tasks[0].id'],
+  ['JSON that nests without end', () => `{"formatVersion":1,"tasks":${'['.repeat(MEGABYTE)}`, 400, 'format is unknown'],
+  ['JSON with an endless string', () => `{"formatVersion":1,"user":"${'a'.repeat(MEGABYTE)}`, 400, 'format is unknown'],
 ])('refuses %s, naming the cause', async (...[, content, status, cause]) => {
   const user = await world.signIn();
   const reply = await user.call('POST /import', fileForm(content()));

@@ -127,11 +127,31 @@ it('sends the reminders that are still to come, and none for the past', async ()
   expect(remindersIn(user).map(message => message.text)).toEqual([expect.stringContaining('Restored')]);
 });
 
+it('restores thousands of records with long notes, in any order of keys and rows, or none of them', async () => {
+  const first = await livedInAccount();
+  const parents = Array.from({ length: 700 }, () => randomUUID());
+  await first.commit(parents.flatMap((id, index) => [
+    ...addTask(first.planner, { id, title: `Task ${index}`, notes: `${index}\n${'ї😀\uFEFF"'.repeat(index)}`, tags: ['дім', 'їжа'] }),
+    ...addTask(first.planner, { id: randomUUID(), parentId: id, title: `Step ${index}` }),
+  ]));
+  const backup = await exportOf(first);
+  const second = await world.signIn();
+  expect((await second.call('POST /import', fileForm(JSON.stringify({ ...backup, habits: [] })))).status).toBe(400);
+  expect((await second.call('POST /import?preview=1', fileForm(JSON.stringify(backup)))).status).toBe(200);
+  expect((await second.exchange()).records).toEqual([]);
+
+  await restore(second, Object.fromEntries(Object.entries({ ...backup, tasks: backup.tasks.toReversed() }).sort(([a], [b]) => a.localeCompare(b))));
+  const inOrder = user => [...contentOf(user).tasks].sort((a, b) => `${a.title}${a.status}${a.pristine}`.localeCompare(`${b.title}${b.status}${b.pristine}`));
+  expect(inOrder(second)).toEqual(inOrder(first));
+});
+
 it('imports nothing from an export with one bad record, and names it', async () => {
   const backup = await exportOf(await livedInAccount());
   const user = await world.signIn();
+  const trashed = backup.tasks.find(task => task.title === 'Trashed');
   const damaged = [
     [{ tasks: backup.tasks.with(0, { ...backup.tasks[0], dueDate: '2027-02-30' }) }, 'tasks[0].dueDate'],
+    [{ tasks: [trashed, trashed] }, 'tasks[1].id'],
     [{ habits: [] }, 'There is no such habit'],
     [{ habitChecks: [null] }, 'habitChecks[0].id'],
     [{ tags: undefined }, 'at tags'],

@@ -1,47 +1,26 @@
-import type { Change, EditOf } from '@pora/core/model/changes';
+import type { Change } from '@pora/core/model/changes';
 import type { Entity } from '@pora/core/model/records';
-import type { Incoming } from './incoming';
-import type { NamedFile } from './upload';
+import type { ScratchFile, Span } from '../../lib/scratch-file';
+import type { Incoming, Records } from './incoming';
 import { habitCheckId, inboxId } from '@pora/core/model/ids';
 import { changeSchema } from '@pora/core/model/schemas';
-import { EXPORT_FORMAT_VERSION } from '../export';
+import { EXPORT_FORMAT_VERSION } from '../account/export';
 import { inTurns } from './bulk';
-import { checkLimit, FILE_LIMITS, FileRefused, tooLarge } from './refusal';
-import { textOf } from './upload';
+import { jsonParts } from './json-parts';
+import { checkLimit, FileRefused, MEGABYTE } from './refusal';
 
-const TABLES = { category: 'categories', task: 'tasks', tag: 'tags', taskTag: 'taskTags', habit: 'habits', habitCheck: 'habitChecks' } as const;
+const ENTITIES = new Map(Object.entries({ categories: 'category', tasks: 'task', tags: 'tag', taskTags: 'taskTag', habits: 'habit', habitChecks: 'habitCheck' } as const));
+const NEEDED = ['formatVersion', 'user', 'settings', ...ENTITIES.keys()];
 const SETTABLE = new Map(changeSchema.options.map(({ shape }) => [shape.entity.value, Object.keys(shape.fields.shape)]));
-const [BRACE, BRACKET, COMMA] = new TextEncoder().encode('{[,');
+/** Longer notes wait on disk until their task is saved. */
+const NOTES_IN_MEMORY = 200;
+/** Reminders and tombstones are only passed over, so there may be this many times more of them than of records. */
+const ROWS_A_RECORD = 4;
 
 type Row = Record<string, unknown>;
+type Contents = { records: Records; longNotes: Map<string, Span>; values: Row };
 
 const asRow = (value: unknown): Row => typeof value === 'object' && value !== null ? value as Row : {};
-
-/** Parsing takes memory by the value and not by the byte, so values are counted first. Reminders need the slack. */
-function checkValueCount(bytes: Uint8Array): void {
-  let [containers, commas] = [0, 0];
-  for (let index = 0; index < bytes.length; index++) {
-    if (bytes[index] === COMMA)
-      commas++;
-    else if (bytes[index] === BRACE || bytes[index] === BRACKET)
-      containers++;
-  }
-  if (containers > 4 * FILE_LIMITS.records || commas > 30 * FILE_LIMITS.records)
-    throw tooLarge('records');
-}
-
-function parseBackup(file: NamedFile): Row {
-  checkValueCount(file.bytes);
-  const text = textOf(file);
-  if (!text.includes('"formatVersion"'))
-    throw new FileRefused('unknown');
-  try {
-    return JSON.parse(text);
-  }
-  catch {
-    throw new FileRefused('damagedJson');
-  }
-}
 
 /** A row as the change that makes it, checked as any change from a device is. */
 function toChange(entity: Entity, row: Row, place: string): Change {
@@ -55,50 +34,81 @@ function toChange(entity: Entity, row: Row, place: string): Change {
   return data;
 }
 
+/** Checks each row as it is read, so a file is refused at its first fault and nothing unchecked is held. */
+async function readContents(file: ScratchFile): Promise<Contents> {
+  const records: Records = { category: [], task: [], tag: [], taskTag: [], habit: [], habitCheck: [] };
+  const longNotes = new Map<string, Span>();
+  const values: Row = {};
+  const taskIds = new Set<string>();
+  let [rows, kept] = [0, 0];
+
+  async function keep(change: Change, place: string): Promise<void> {
+    checkLimit('records', ++kept);
+    (records[change.entity as keyof Records] as object[]).push(change);
+    if (change.entity !== 'task')
+      return;
+    if (taskIds.has(change.id))
+      throw new FileRefused('badValue', { place: `${place}.id` });
+    checkLimit('tasks', taskIds.add(change.id).size);
+    const { notes = '' } = change.fields;
+    if (notes.length > NOTES_IN_MEMORY) {
+      longNotes.set(change.id, await file.append(notes));
+      change.fields.notes = '';
+    }
+  }
+
+  for await (const parts of jsonParts(file.pieces())) {
+    for (const { name, index, value } of parts) {
+      checkLimit('records', ++rows / ROWS_A_RECORD);
+      if (name === 'formatVersion' && value !== EXPORT_FORMAT_VERSION)
+        throw new FileRefused(typeof value === 'number' && value > EXPORT_FORMAT_VERSION ? 'newerFormat' : 'unknown');
+      const [entity, row, place] = [ENTITIES.get(name), asRow(value), `${name}[${index}]`];
+      if (index === undefined && NEEDED.includes(name))
+        values[name] = value;
+      else if (entity === 'category' && row.isInbox)
+        values.inbox = row;
+      else if (entity && row.removal !== 'erased')
+        await keep(toChange(entity, row, place), place);
+    }
+  }
+  const missing = NEEDED.find(name => ENTITIES.has(name) ? !Array.isArray(values[name]) : !values[name]);
+  if (missing)
+    throw new FileRefused('badValue', { place: missing });
+  return { records, longNotes, values };
+}
+
 /**
  * Ids are unique only within an account, so records keep theirs, and a repeat still finds its next instance.
  * Only the ids that derive from the user's have to change.
  */
-export async function readBackup(file: NamedFile, userId: string): Promise<Incoming> {
-  const backup = parseBackup(file);
-  if (backup.formatVersion !== EXPORT_FORMAT_VERSION)
-    throw new FileRefused(Number(backup.formatVersion) > EXPORT_FORMAT_VERSION ? 'newerFormat' : 'unknown');
+export async function readBackup(file: ScratchFile, userId: string): Promise<Incoming> {
+  if (!(await file.read({ start: 0, length: MEGABYTE })).includes('"formatVersion"'))
+    throw new FileRefused('unknown');
+  const { records, longNotes, values } = await readContents(file);
 
-  function rowsOf(name: string): Row[] {
-    const rows = backup[name];
-    if (!Array.isArray(rows))
-      throw new FileRefused('badValue', { place: name });
-    return rows.map(asRow);
-  }
-  const erased = new Set(rowsOf('tasks').filter(row => row.removal === 'erased').map(row => row.id));
-  checkLimit('tasks', rowsOf('tasks').length - erased.size);
-  checkLimit('records', Object.values(TABLES).reduce((sum, name) => sum + rowsOf(name).length, -erased.size));
-
-  async function editsOf<E extends keyof typeof TABLES>(entity: E): Promise<EditOf<E>[]> {
-    const kept = [...rowsOf(TABLES[entity]).entries()].filter(([, row]) => !row.isInbox && !erased.has(entity === 'task' ? row.id : row.taskId));
-    return inTurns(kept, ([index, row]) => toChange(entity, row, `${TABLES[entity]}[${index}]`) as unknown as EditOf<E>);
-  }
-
-  const inbox = rowsOf('categories').find(row => row.isInbox);
+  const inbox = asRow(values.inbox);
   const newInboxId = inboxId(userId);
-  const tasks = await editsOf('task');
-  for (const { fields } of tasks.filter(task => task.fields.categoryId === inbox?.id))
+  for (const { fields } of records.task.filter(task => task.fields.categoryId === inbox.id))
     fields.categoryId = newInboxId;
-  const pristine = new Set<string | undefined>(tasks.filter(task => task.create).map(task => task.id));
-  const records = {
-    category: await editsOf('category'),
-    task: [...tasks.filter(task => !task.fields.parentId), ...tasks.filter(task => task.fields.parentId)],
-    tag: await editsOf('tag'),
-    // A tag that is not inherited counts as an edit of its task.
-    taskTag: (await editsOf('taskTag')).map(link => ({ inherited: pristine.has(link.fields.taskId), ...link })),
-    habit: await editsOf('habit'),
-    habitCheck: await inTurns(await editsOf('habitCheck'), check => ({ ...check, id: habitCheckId(check.fields.habitId ?? '', check.fields.date ?? '') })),
+  records.task = [...records.task.filter(task => !task.fields.parentId), ...records.task.filter(task => task.fields.parentId)];
+  const pristine = new Set<string | undefined>(records.task.filter(task => task.create).map(task => task.id));
+  // A tag that is not inherited counts as an edit of its task.
+  await inTurns(records.taskTag, link => link.inherited = pristine.has(link.fields.taskId));
+  await inTurns(records.habitCheck, check => check.id = habitCheckId(check.fields.habitId ?? '', check.fields.date ?? ''));
+
+  return {
+    source: 'pora',
+    records,
+    notices: [],
+    preferences: [
+      // The name stays that of the Telegram account.
+      toChange('user', { ...asRow(values.user), id: userId, displayName: undefined }, 'user'),
+      toChange('settings', { ...asRow(values.settings), id: userId }, 'settings'),
+      toChange('category', { ...inbox, id: newInboxId, createdAt: undefined }, 'categories[Inbox]'),
+    ],
+    async longNotesOf(taskId) {
+      const span = longNotes.get(taskId);
+      return span && (await file.read(span)).toString();
+    },
   };
-  const preferences = [
-    // The name stays that of the Telegram account.
-    toChange('user', { ...asRow(backup.user), id: userId, displayName: undefined }, 'user'),
-    toChange('settings', { ...asRow(backup.settings), id: userId }, 'settings'),
-    toChange('category', { ...inbox, id: newInboxId, createdAt: undefined }, 'categories[Inbox]'),
-  ];
-  return { source: 'pora', records, preferences, notices: [] };
 }

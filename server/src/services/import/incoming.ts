@@ -15,4 +15,6 @@ export type Incoming = {
   /** For the records that every account has: the user, the settings and the Inbox. Stamped as they were when exported. */
   preferences: Change[];
   notices: Notice[];
+  /** Notes that were too long to keep in `records`. */
+  longNotesOf?: (taskId: string) => Promise<string | undefined>;
 };

@@ -1,7 +1,7 @@
 import type { Reader } from './draft';
 import type { Incoming, Notice } from './incoming';
 import type { Table } from './table';
-import type { NamedFile } from './upload';
+import type { NamedFile, ReceivedFile } from './upload';
 import { unpack } from './archive';
 import { readBackup } from './backup';
 import { fromDraft } from './from-draft';
@@ -32,8 +32,8 @@ async function readTables(upload: NamedFile, reader: Reader): Promise<Incoming> 
 }
 
 /** Tells a file's format from its content, and reads it. */
-export async function readFile(file: NamedFile, reader: Reader): Promise<Incoming> {
-  const incoming = isJson(file.bytes) ? await readBackup(file, reader.userId) : await readTables(file, reader);
+export async function readFile({ name, content }: ReceivedFile, reader: Reader): Promise<Incoming> {
+  const incoming = await isJson(content) ? await readBackup(content, reader.userId) : await readTables({ name, bytes: await content.read() }, reader);
   const { task, habit, category } = incoming.records;
   // An account that keeps only habits or lists is still worth restoring.
   if (task.length === 0 && (incoming.source !== 'pora' || habit.length + category.length === 0))

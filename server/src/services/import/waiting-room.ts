@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { FILE_LIMITS, FileRefused, MEGABYTE } from './refusal';
 
 const BYTES_A_USER = (FILE_LIMITS.backupMegabytes + FILE_LIMITS.megabytes) * MEGABYTE;
@@ -8,12 +9,12 @@ type Place = { userId: string; bytes: number; turn?: Promise<unknown> };
 const sizeOf = (places: Place[]): number => places.reduce((sum, place) => sum + place.bytes, 0);
 
 /**
- * Bounds the memory that imports take in one process: files are received side by side, up to a total size,
+ * Bounds the disk and memory that imports take in one process: files are received side by side, up to a total size,
  * and imported one at a time. No user can take up all the room, or more than one place in the line.
  */
 export class WaitingRoom {
   private readonly places = new Set<Place>();
-  private line: Promise<unknown> = Promise.resolve();
+  private readonly line = pLimit(1);
 
   enter(userId: string): Place {
     const place = { userId, bytes: 0 };
@@ -28,11 +29,7 @@ export class WaitingRoom {
   }
 
   inTurn<Result>(place: Place, work: () => Promise<Result>): Promise<Result> {
-    const turn = Promise.allSettled(this.placesOf(place.userId).map(earlier => earlier.turn)).then(() => {
-      const result = this.line.then(work);
-      this.line = result.catch(() => {});
-      return result;
-    });
+    const turn = Promise.allSettled(this.placesOf(place.userId).map(earlier => earlier.turn)).then(() => this.line(work));
     place.turn = turn;
     return turn;
   }

@@ -13,6 +13,8 @@ import { categories, habitChecks, tags, tasks, taskTags } from '../../db/schema/
 export type Wanted = {
   /** Each comes with its parent, its subtasks and its list. */
   task: string[];
+  /** Tasks, each with its parent alone. */
+  owners: string[];
   category: string[];
   tasksInCategories: string[];
   tag: string[];
@@ -27,7 +29,7 @@ export type Wanted = {
 };
 
 function nothingWanted(): Wanted {
-  return { task: [], category: [], tasksInCategories: [], tag: [], tagNames: [], taskTag: [], tagsOfTasks: [], habit: [], habitCheck: [], checkDays: [] };
+  return { task: [], owners: [], category: [], tasksInCategories: [], tag: [], tagNames: [], taskTag: [], tagsOfTasks: [], habit: [], habitCheck: [], checkDays: [] };
 }
 
 type List = keyof Wanted;
@@ -47,6 +49,7 @@ function withParents(taskIds: SQL): Source[] {
 
 const SOURCES: Record<List, (ids: SQL) => Source[]> = {
   task: ids => [...withParents(ids), by('task', tasks.parentId, ids), byId('category', valuesOf(tasks.categoryId, byId('task', ids)))],
+  owners: withParents,
   category: ids => [byId('category', ids)],
   tasksInCategories: ids => [by('task', tasks.categoryId, ids)],
   tag: ids => [byId('tag', ids)],
@@ -97,6 +100,12 @@ const WANTED_BY_FIELD: Record<string, (keyof Wanted)[]> = {
   date: ['checkDays'],
   name: ['tagNames'],
 };
+
+/** What these edits refer to, without the subtasks and tags that a task may have by the thousand. */
+export function referredToBy(edits: readonly Edit[]): Partial<Wanted> {
+  const idsIn = (field: string): string[] => [...new Set(edits.flatMap(edit => (edit.fields as Record<string, string | null>)[field] ?? []))];
+  return { owners: [...idsIn('parentId'), ...idsIn('taskId')], category: idsIn('categoryId'), tag: idsIn('tagId'), habit: idsIn('habitId') };
+}
 
 /** Everything that checking and applying these edits may look at. */
 export function wantedFor(edits: readonly Edit[]): Wanted {

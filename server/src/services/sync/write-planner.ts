@@ -12,7 +12,7 @@ import { signedOut } from '../auth/sessions';
 import { updateSchedule } from '../reminders/update-schedule';
 import { applyChanges } from './apply-changes';
 import { finishErasing, settleRepeats } from './follow-ups';
-import { loadRecords, wantedFor } from './load-records';
+import { loadRecords, referredToBy, wantedFor } from './load-records';
 import { saveRecords } from './save-records';
 import { WorkingSet } from './working-set';
 
@@ -24,9 +24,14 @@ export type Writer = {
   load: (wanted?: Partial<Wanted>) => Promise<Planner>;
   /** Applies a device's changes, and returns those that were refused. */
   apply: (changes: readonly Change[]) => Promise<Map<Change, ChangeRefused>>;
+  /** The same for changes that make records which the account is known not to have, and so with far less to read. */
+  add: Writer['apply'];
   /** Stamps and applies edits made on the server. Throws the first `ChangeRefused`, which undoes the whole write. */
   commit: (edits: readonly Edit[]) => Promise<void>;
 };
+
+/** Saves what `work` changed, and then lets go of those records. */
+export type WriteStep = <Result>(work: (writer: Writer) => Promise<Result>) => Promise<Result>;
 
 const lockAccount = prepared(db => db
   .select({ cursor: users.cursor, taskCount: users.taskCount })
@@ -67,6 +72,10 @@ function openWriter(tx: Transaction, set: WorkingSet, now: Date): Writer {
       await read(wantedFor(changes));
       return applyRead(changes);
     },
+    async add(changes) {
+      await read(referredToBy(changes));
+      return applyChanges(set, changes, now);
+    },
     async commit(edits) {
       const [refusal] = (await applyEdits(edits)).values();
       if (refusal)
@@ -76,11 +85,12 @@ function openWriter(tx: Transaction, set: WorkingSet, now: Date): Writer {
 }
 
 /**
- * The one way a user's records change: sync, the bot and imports all come through here. `work` runs under the
- * user's row lock, and the same transaction numbers what it changed and brings the reminders up to date.
+ * The one way a user's records change: sync, the bot and imports all come through here. The steps share one
+ * transaction under the user's row lock. Each numbers what it changed and brings the reminders up to date.
  */
-export async function writePlanner<Result>(deps: Deps, userId: string, work: (writer: Writer) => Promise<Result>): Promise<Result> {
-  const { outcome, wrote } = await inTransaction(deps.db, async (tx) => {
+export async function writeInSteps<Result>(deps: Deps, userId: string, takeSteps: (step: WriteStep) => Promise<Result>): Promise<Result> {
+  let wrote = false;
+  const outcome = await inTransaction(deps.db, tx => takeSteps(async (work) => {
     const [locked] = await lockAccount(tx).execute({ userId });
     if (!locked)
       throw signedOut();
@@ -92,10 +102,16 @@ export async function writePlanner<Result>(deps: Deps, userId: string, work: (wr
     if (changed.length > 0) {
       await saveRecords(tx, { userId, cursor: locked.cursor + changed.length, taskCount: set.taskCount }, changed);
       await updateSchedule(writer);
+      wrote = true;
     }
-    return { outcome: result, wrote: changed.length > 0 };
-  });
+    return result;
+  }));
   if (wrote)
     void deps.signals.announce(deps.db, userId);
   return outcome;
+}
+
+/** A write of one step. */
+export function writePlanner<Result>(deps: Deps, userId: string, work: (writer: Writer) => Promise<Result>): Promise<Result> {
+  return writeInSteps(deps, userId, step => step(work));
 }
