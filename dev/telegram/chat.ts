@@ -68,7 +68,7 @@ export class Chat {
     this.blocked = blocked;
     const member = (kicked: boolean): object => kicked ? { user: BOT, status: 'kicked', until_date: 0 } : { user: BOT, status: 'member' };
     if (tellBot)
-      this.updates.add({ my_chat_member: { ...this.envelope(Date.now()), old_chat_member: member(!blocked), new_chat_member: member(blocked) } });
+      this.updates.add({ my_chat_member: { ...this.envelope(), old_chat_member: member(!blocked), new_chat_member: member(blocked) } });
   }
 
   append(from: Message['from'], content: Content & Pick<Message, 'replyTo'>): Message {
@@ -79,21 +79,21 @@ export class Chat {
 
   /** A message of the bot's in the Bot API's shape. */
   describe(message: Message): object {
-    const { id, text, buttons, sentAt, replyTo } = message;
-    return { ...this.envelope(sentAt), from: BOT, message_id: id, text, reply_markup: { inline_keyboard: buttons }, reply_to_message: this.sent.get(replyTo) };
+    const { id, text, buttons, replyTo } = message;
+    return { ...this.envelope(), from: BOT, message_id: id, text, reply_markup: { inline_keyboard: buttons }, reply_to_message: this.sent.get(replyTo) };
   }
 
   private get sender(): object {
     return { ...this.account, is_bot: false };
   }
 
-  private envelope(at: number): object {
-    return { chat: { id: this.account.id, type: 'private', first_name: this.account.first_name }, from: this.sender, date: Math.floor(at / 1000) };
+  private envelope(): object {
+    return { chat: { id: this.account.id, type: 'private', first_name: this.account.first_name }, from: this.sender, date: Math.floor(this.updates.clock().getTime() / 1000) };
   }
 
   private send(shown: string, content: object): void {
-    const { id, sentAt } = this.append('user', readContent({ text: shown }));
-    const message = { ...this.envelope(sentAt), message_id: id, ...content };
+    const { id } = this.append('user', readContent({ text: shown }));
+    const message = { ...this.envelope(), message_id: id, ...content };
     this.sent.set(id, message);
     this.updates.add({ message });
   }

@@ -19,7 +19,7 @@ export type Interceptor = (call: BotCall) => 'drop' | void | Promise<'drop' | vo
 export class TelegramStandIn implements World {
   readonly token = `${BOT.id}:${newSecret()}`;
   readonly chats = new Map<number, Chat>();
-  readonly updates = new Updates();
+  readonly updates: Updates;
   readonly files = new Map<string, Uint8Array>();
   readonly commands: World['commands'] = new Map();
   /** Every call that was answered with an error. */
@@ -27,6 +27,10 @@ export class TelegramStandIn implements World {
   intercept: Interceptor | undefined;
   url = '';
   private readonly http: FastifyInstance = Fastify({ forceCloseConnections: true });
+
+  constructor(clock = (): Date => new Date()) {
+    this.updates = new Updates(clock);
+  }
 
   chatWith(account: Account): Chat {
     const chat = this.chats.get(account.id) ?? new Chat(account, this.updates, this.files);

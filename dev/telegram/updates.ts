@@ -17,6 +17,9 @@ export class Updates {
   private nextId = Date.now();
   private polls = 0;
 
+  /** `clock` dates the messages. */
+  constructor(readonly clock: () => Date) {}
+
   add(content: Record<string, unknown>): void {
     const update = { update_id: this.nextId++, ...content };
     this.history.push(update);

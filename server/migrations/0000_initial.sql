@@ -60,7 +60,8 @@ CREATE TABLE "chat_paces" (
 --> statement-breakpoint
 CREATE TABLE "seen_updates" (
 	"id" bigint PRIMARY KEY NOT NULL,
-	"seen_at" timestamp (3) with time zone NOT NULL
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	"claimed_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "calendar_feeds" (

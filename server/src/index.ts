@@ -14,8 +14,9 @@ try {
     log: createLog(config),
     web: { root: fileURLToPath(new URL('../../mobile/dist', import.meta.url)) },
   });
+  // A call to the AI or transcription server would otherwise keep the process for up to a minute more.
   for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void app.close());
+    process.once(signal, () => void app.close().then(() => process.exit()));
   await app.ready();
   await app.listen({ host: config.HOST, port: config.PORT }).catch((error: NodeJS.ErrnoException) => {
     throw new SettingsError(`HOST, PORT: Cannot listen there (${error.code})`);

@@ -17,7 +17,7 @@ type Options = { now?: string | Date; env?: Record<string, string>; webRoot?: st
 /** The real server on a scratch database, with the Telegram stand-in and a clock that the test moves. */
 export class World {
   readonly clock: TestClock;
-  readonly telegram = new TelegramStandIn();
+  readonly telegram = new TelegramStandIn(() => this.clock.now());
   readonly logLines: string[] = [];
   database: Awaited<ReturnType<typeof createScratchDatabase>>;
   server: PoraServer;

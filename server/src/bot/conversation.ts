@@ -3,7 +3,6 @@ import type { ChatUser } from '../services/bot-link';
 import type { Deps } from '../services/deps';
 import type { Content } from '../services/messages/draft';
 import type { PrivateChats } from './private-chats';
-import { setTimeout } from 'node:timers/promises';
 import { messageOptions } from '../clients/telegram';
 import { languageFromTag } from '../lib/i18n';
 import { findChatUser } from '../services/bot-link';
@@ -12,8 +11,6 @@ import { todayText } from '../services/messages/today-text';
 import { handleSignIn } from './sign-in';
 
 type InChat = ChatTypeContext<Context, 'private'>;
-
-const PATIENCE_MS = 5000;
 
 /** Everything that a person can say to the bot. */
 export function handleConversation(chats: PrivateChats, deps: Deps): void {
@@ -32,32 +29,22 @@ export function handleConversation(chats: PrivateChats, deps: Deps): void {
       await Promise.all([context.editMessageText(html, messageOptions(buttons)), context.answerCallbackQuery()]);
   }
 
-  /** A slow transcription goes on by itself, so that it holds up neither this chat, nor the webhook, nor a shutdown. */
-  async function whileListening(context: InChat, answered: Promise<void>): Promise<void> {
-    context.replyWithChatAction('typing').catch(() => {});
-    await Promise.race([answered, setTimeout(PATIENCE_MS, undefined, { ref: false })]);
-    answered.catch(err => deps.log.error({ err }, 'A voice message was not answered'));
-  }
-
   handleSignIn(chats, deps);
   chats.command('today', context => answer(context, async user => ({ html: await todayText(deps, user.id), buttons: [] })));
   chats.hears(/^\/[\w@]+$/, context => answer(context, user => say(user, 'help')));
 
-  chats.on(['message:text', 'message:caption', 'message:voice'], (context) => {
-    const answered = answer(context, user => captureMessage(deps, user, context.message));
-    return context.message.voice ? whileListening(context, answered) : answered;
-  });
+  chats.on(['message:text', 'message:caption', 'message:voice'], context => answer(context, user => captureMessage(deps, user, context.message)));
   // An album arrives as several messages, and only one of them has its caption.
-  chats.on('message:file', context => context.message.media_group_id ?? answer(context, user => say(user, 'help')));
+  chats.on(['message:file', 'message:location', 'message:contact', 'message:poll'], context =>
+    context.message.media_group_id ?? answer(context, user => say(user, 'help')));
 
   // The offer quotes the message, so Telegram hands it back with the press and nothing is stored meanwhile.
   chats.callbackQuery('capture:on', (context) => {
     const quoted = context.msg?.reply_to_message;
-    const answered = answer(context, async (user) => {
+    return answer(context, async (user) => {
       await turnCaptureOn(deps, user.id);
       return quoted ? captureMessage(deps, user, quoted) : say(user, 'turnedOn');
     });
-    return quoted?.voice ? whileListening(context, answered) : answered;
   });
 
   chats.callbackQuery(/^capture:undo:([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/, (context) => {

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Deps } from '../services/deps';
-import { setMaxListeners } from 'node:events';
+import { once, setMaxListeners } from 'node:events';
 import process from 'node:process';
 import { GrammyError } from 'grammy';
 import { forGrammy } from '../clients/telegram';
@@ -9,8 +9,8 @@ import { setLinkActive } from '../services/bot-link';
 import { handleReminderButtons } from './buttons';
 import { Connection, identifyBot } from './connection';
 import { handleConversation } from './conversation';
-import { Inbox } from './inbox';
 import { forgivingReplies } from './replies';
+import { UpdateQueue } from './update-queue';
 import { serveWebhook } from './webhook';
 
 const TOKEN_REFUSED = 'TELEGRAM_BOT_TOKEN: Telegram does not accept this token';
@@ -25,7 +25,7 @@ export function runBot(app: FastifyInstance, deps: Deps): void {
   const closing = new AbortController();
   const cutOff = new AbortController();
   setMaxListeners(0, closing.signal, cutOff.signal);
-  const inbox = new Inbox(deps, closing.signal);
+  const queue = new UpdateQueue(deps, closing.signal);
   let connection: Promise<void> | undefined;
 
   bot.api.config.use(async (send, ...[method, payload, signal]) => {
@@ -50,7 +50,7 @@ export function runBot(app: FastifyInstance, deps: Deps): void {
   handleConversation(chats, deps);
   // A press that nothing answers would spin on the user's screen.
   bot.on('callback_query', context => context.answerCallbackQuery());
-  serveWebhook(app, deps, inbox);
+  serveWebhook(app, deps, queue);
 
   app.addHook('onReady', async () => {
     await identifyBot(deps, AbortSignal.timeout(FIRST_ANSWER_MS)).catch((error) => {
@@ -59,12 +59,12 @@ export function runBot(app: FastifyInstance, deps: Deps): void {
     });
   });
   app.addHook('onListen', async () => {
-    connection = new Connection(deps, inbox, closing.signal).keepUp();
+    connection = new Connection(deps, queue, closing.signal).keepUp();
   });
   app.addHook('preClose', async () => {
     closing.abort();
     setTimeout(() => cutOff.abort(), CLOSING_GRACE_MS).unref();
-    await connection;
-    await inbox.untilEmpty();
+    // An update that is cut off has not been confirmed, so Telegram delivers it again.
+    await Promise.race([Promise.resolve(connection).then(() => queue.untilFewerThan(1)), once(cutOff.signal, 'abort')]);
   });
 }

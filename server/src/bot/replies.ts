@@ -1,5 +1,5 @@
 import type { Transformer } from 'grammy';
-import { pause } from './pause';
+import { pause } from '../lib/pause';
 
 /** The action behind the reply has been taken, and the user has nothing more to see. */
 const HARMLESS = /message is not modified|query is too old|message to edit not found|message can't be edited/;

@@ -1,13 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import type { Update } from 'grammy/types';
 import type { Deps } from '../services/deps';
-import type { Inbox } from './inbox';
+import type { UpdateQueue } from './update-queue';
 import { Refusal } from '../lib/errors';
 import { digestOf } from '../lib/secrets';
 
 export const WEBHOOK_PATH = '/bot/webhook';
 
-export function serveWebhook(app: FastifyInstance, { config, telegram }: Deps, inbox: Inbox): void {
+export function serveWebhook(app: FastifyInstance, { config, telegram }: Deps, queue: UpdateQueue): void {
   const secret = config.TELEGRAM_WEBHOOK_SECRET;
   if (secret === undefined)
     return;
@@ -21,7 +21,7 @@ export function serveWebhook(app: FastifyInstance, { config, telegram }: Deps, i
         throw new Refusal(401, 'wrong_secret', 'X-Telegram-Bot-Api-Secret-Token is not this server\'s secret');
     },
   }, async (request, reply) => {
-    if (!telegram.bot.isInited() || !await inbox.receive(request.body))
+    if (!telegram.bot.isInited() || !await queue.receive(request.body))
       throw new Refusal(503, 'not_ready', 'Deliver this update again');
     return reply.send();
   });

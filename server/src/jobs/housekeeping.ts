@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Deps } from '../services/deps';
-import { pause } from '../bot/pause';
+import { pause } from '../lib/pause';
 import { dropExpired } from '../services/housekeeping/drop-expired';
 import { emptyTrash } from '../services/housekeeping/empty-trash';
 

@@ -1,9 +1,5 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import process from 'node:process';
-import { text } from 'node:stream/consumers';
 import { DAY_MS } from '@pora/core/time/days';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { BotApiError } from '../../../dev/telegram/bot-api-error';
 import { presentCode } from '../../../test/support/api-user';
 import { until } from '../../../test/support/until';
@@ -11,13 +7,6 @@ import { World } from '../../../test/support/world';
 import { addTask, kyiv, remindersIn, stallMessages, useMessages } from './use-messages';
 
 const { world, query, reach, rowsOf, settled } = useMessages();
-
-function startProcess() {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/index.ts'], { env: { ...world.env, PORT: '0' } });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const ended = Promise.all([once(child, 'exit'), text(child.stdout), text(child.stderr)]);
-  return { child, ended: ended.then(([[code], ...output]) => ({ code, output: output.join('') })) };
-}
 
 it('loses no reminder when a process is killed in mid-send', async () => {
   // The other process is on the real clock, by which this task is a day overdue.
@@ -27,7 +16,7 @@ it('loses no reminder when a process is killed in mid-send', async () => {
   await world.stopServer();
   const stall = stallMessages();
   world.telegram.intercept = stall.intercept;
-  const { child, ended } = startProcess();
+  const { child, ended } = startProcess(world);
   await until(() => stall.count, 40_000);
   child.kill('SIGKILL');
   await ended;
@@ -117,5 +106,5 @@ it('stops with a line naming the setting when the token is revoked', async () =>
     if (method === 'deleteWebhook')
       throw new BotApiError(401, 'Unauthorized');
   };
-  expect(await startProcess().ended).toEqual({ code: 1, output: expect.stringContaining('TELEGRAM_BOT_TOKEN: ') });
+  expect(await startProcess(world).ended).toEqual({ code: 1, output: expect.stringContaining('TELEGRAM_BOT_TOKEN: ') });
 });

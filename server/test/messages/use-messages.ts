@@ -1,4 +1,8 @@
-import { afterEach } from 'vitest';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import process from 'node:process';
+import { text } from 'node:stream/consumers';
+import { afterEach, onTestFinished } from 'vitest';
 import { until } from '../../../test/support/until';
 import { useWorld } from '../use-world';
 
@@ -45,6 +49,14 @@ export function useMessages(options: Parameters<typeof useWorld>[0] = {}) {
       return rows.map(row => ({ state: row.state, fireAt: row.fire_at.toISOString(), attemptAt: row.attempt_at.toISOString(), failures: row.failures }));
     },
   };
+}
+
+/** A server in a process of its own, on the real clock. */
+export function startProcess(world) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/index.ts'], { env: { ...world.env, PORT: '0' } });
+  onTestFinished(() => void child.kill('SIGKILL'));
+  const ended = Promise.all([once(child, 'exit'), text(child.stdout), text(child.stderr)]);
+  return { child, ended: ended.then(([[code], ...output]) => ({ code, output: output.join('') })) };
 }
 
 /** An interceptor that has Telegram refuse the bot's messages, to everyone or to one user. */

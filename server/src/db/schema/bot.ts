@@ -27,4 +27,6 @@ export const chatPaces = pgTable('chat_paces', {
 export const seenUpdates = pgTable('seen_updates', {
   id: bigint({ mode: 'number' }).primaryKey(),
   seenAt: instant().notNull(),
+  /** Set while a process is handling the update, by the database's clock. */
+  claimedUntil: instant(),
 });

@@ -7,7 +7,9 @@ import { derivedId } from '@pora/core/model/ids';
 import { settingsOf, userOf } from '@pora/core/model/planner';
 import { isLive } from '@pora/core/model/records';
 import { ChangeRefused } from '@pora/core/sync/protocol';
+import { stampEdits } from '@pora/core/sync/stamp-clock';
 import { addTask, trashTask } from '@pora/core/tasks/edit';
+import { DAY_MS } from '@pora/core/time/days';
 import { and, eq } from 'drizzle-orm';
 import { settings, tasks } from '../../db/schema/planner';
 import { Refusal } from '../../lib/errors';
@@ -26,18 +28,29 @@ function describe(deps: Deps, planner: Planner, taskId: string): Content {
   return { html: task?.title ? voice.t('chat.undone', { title: task.title }) : voice.t('messages.deleted.task'), buttons: [] };
 }
 
+/** Telegram keeps an update for a day at most, so an older message is one that the user has just asked to add. */
+function timeOf({ date }: Message, now: Date): Date {
+  const age = now.getTime() - date * 1000;
+  return age > 0 && age <= DAY_MS ? new Date(date * 1000) : now;
+}
+
+/** The task is read and stamped as of the message, so a reminder that an outage has made late is still sent. */
 async function addFromMessage(deps: Deps, userId: string, message: Message): Promise<Content> {
   // Message ids start again with another bot, so the date is part of it.
   const id = derivedId('message', userId, String(message.message_id), String(message.date));
   const isNew = async (): Promise<boolean> => await deps.db.$count(tasks, and(eq(tasks.userId, userId), eq(tasks.id, id))) === 0;
   const heard = message.voice && await isNew() && await hearVoice(deps, userId, message.voice);
   const text = [heard, message.text, message.caption].filter(Boolean).join(' ');
-  return writePlanner(deps, userId, async ({ set, now, load, commit }) => {
+  return writePlanner(deps, userId, async ({ set, now, load, apply }) => {
     const planner = await load({ task: [id], tagsOfTasks: [id] });
     if (!planner.task.has(id)) {
       const { language, timeZone } = userOf(planner);
-      const draft = taskFromMessage({ ...message, text }, { now, language, timeZone, dateOrder: settingsOf(planner).dateOrder }, deps.translator(language));
-      await commit(addTask(draft.tags?.length ? await load({ tagNames: [...draft.tags] }) : planner, { ...draft, id }));
+      const sentAt = timeOf(message, now);
+      const draft = taskFromMessage({ ...message, text }, { now: sentAt, language, timeZone, dateOrder: settingsOf(planner).dateOrder }, deps.translator(language));
+      const withTags = draft.tags?.length ? await load({ tagNames: [...draft.tags] }) : planner;
+      const [refusal] = (await apply(stampEdits(addTask(withTags, { ...draft, id }), withTags, sentAt.getTime()))).values();
+      if (refusal)
+        throw refusal;
     }
     return describe(deps, set.planner(), id);
   });
