@@ -60,6 +60,15 @@ it('empties a trash larger than one batch when the server starts', async () => {
   expect(await world.query('select distinct removal from tasks where user_id = $1', [user.id])).toEqual([{ removal: 'erased' }]);
 });
 
+it('prunes the bot\'s bookkeeping when the server starts', async () => {
+  await world.signIn();
+  await world.stopServer();
+  expect(await world.query('select from seen_updates')).not.toEqual([]);
+  world.clock.advance(100 * DAY_MS);
+  await world.startServer();
+  await until(async () => (await world.query('select from seen_updates')).length === 0);
+});
+
 it('drops expired codes, tokens, sessions and request counts, and keeps the live ones', async () => {
   await world.query('delete from users');
   const kept = await world.signIn();

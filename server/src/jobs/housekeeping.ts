@@ -3,6 +3,7 @@ import type { Deps } from '../services/deps';
 import { pause } from '../lib/pause';
 import { dropExpired } from '../services/housekeeping/drop-expired';
 import { emptyTrash } from '../services/housekeeping/empty-trash';
+import { pruneMessages } from '../services/housekeeping/prune-messages';
 
 const EVERY_SECONDS = 3600;
 
@@ -13,7 +14,7 @@ export function runHousekeeping(app: FastifyInstance, deps: Deps): void {
 
   async function keepHouse(): Promise<void> {
     while (!closing.signal.aborted) {
-      for (const chore of [dropExpired, emptyTrash])
+      for (const chore of [dropExpired, pruneMessages, emptyTrash])
         await chore(deps, closing.signal).catch(err => deps.log.warn({ err }, 'Housekeeping failed'));
       await pause(EVERY_SECONDS, closing.signal);
     }

@@ -4,7 +4,7 @@ import { DAY_MS } from '@pora/core/time/days';
 import pg from 'pg';
 import { expect, it, vi } from 'vitest';
 import { until } from '../../../test/support/until';
-import { pruneMessages } from '../../src/services/messages/prune';
+import { pruneMessages } from '../../src/services/housekeeping/prune-messages';
 import { addTask, kyiv, remindersIn, stallMessages, useMessages } from './use-messages';
 
 const { world, query, reach, rowsOf, settled } = useMessages();
@@ -166,9 +166,9 @@ it('prunes old bookkeeping, and nothing that still waits', async () => {
   await addTask(user);
   await addTask(user, { dueDate: '2027-03-12' });
   await reach(kyiv('20:00'));
-  await pruneMessages(world.deps, new Date('2027-04-10'));
+  await pruneMessages({ ...world.deps, clock: () => new Date('2027-04-10') });
   expect(await rowsOf(user)).toHaveLength(2);
   expect(await query(`select from seen_updates union all select from chat_paces union all select from digests where state = 'sent'`)).toEqual([]);
-  await pruneMessages(world.deps, new Date('2027-07-10'));
+  await pruneMessages({ ...world.deps, clock: () => new Date('2027-07-10') });
   expect(await rowsOf(user)).toMatchObject([{ state: 'scheduled' }]);
 });

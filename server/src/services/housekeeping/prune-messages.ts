@@ -9,8 +9,8 @@ const REMINDER_DAYS = 90;
 /** Telegram repeats an update for a day at most, and no change of zone brings back a date older than this. */
 const OTHER_DAYS = 3;
 
-export async function pruneMessages({ db }: Deps, now: Date): Promise<void> {
-  const daysAgo = (days: number): string => new Date(now.getTime() - days * DAY_MS).toISOString();
+export async function pruneMessages({ db, clock }: Deps): Promise<void> {
+  const daysAgo = (days: number): string => new Date(clock().getTime() - days * DAY_MS).toISOString();
   for (const [table, days] of [[reminders, REMINDER_DAYS], [digests, OTHER_DAYS]] as const) {
     // It holds no user's lock, so it must never wait for one of their rows.
     const old = db.select({ id: table.id }).from(table).where(and(not(isWaiting(table.state)), lt(table.attemptAt, daysAgo(days))));
