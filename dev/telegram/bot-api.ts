@@ -1,13 +1,13 @@
 import type { Chat } from './chat';
-import type { Content, SentContent } from './content';
+import type { SentContent } from './content';
 import type { Updates, Webhook } from './updates';
 import { isDeepStrictEqual } from 'node:util';
 import { badRequest, BotApiError, tooManyRequests } from './bot-api-error';
 import { BOT } from './chat';
-import { readButtons, readContent } from './content';
+import { readContent } from './content';
 import { Rate } from './rate';
 
-export type Command = { command: string; description: string };
+type Command = { command: string; description: string };
 
 export type World = {
   chats: Map<number, Chat>;
@@ -37,7 +37,8 @@ export function botApiMethods({ chats, updates, files, commands }: World): Recor
     return chat;
   }
 
-  function edit(call: InChat, change: Partial<Content>): object {
+  function editMessageText(call: InChat): object {
+    const change = readContent(call);
     const chat = reachableChat(call);
     const message = chat.fromBot.find(each => each.id === call.message_id);
     if (!message)
@@ -67,8 +68,7 @@ export function botApiMethods({ chats, updates, files, commands }: World): Recor
       return chat.describe(chat.append('bot', { ...content, replyTo: call.reply_parameters?.message_id }));
     },
     sendChatAction: (call: InChat) => reachableChat(call).started,
-    editMessageText: (call: InChat) => edit(call, readContent(call)),
-    editMessageReplyMarkup: (call: InChat) => edit(call, { buttons: readButtons(call) }),
+    editMessageText,
     answerCallbackQuery({ callback_query_id, text = '' }: { callback_query_id: string; text?: string }) {
       const press = [...chats.values()].flatMap(chat => chat.presses).find(each => each.id === callback_query_id);
       if (press?.answer !== null)

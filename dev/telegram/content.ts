@@ -34,7 +34,7 @@ function parseHtml(html: string): Span[] {
   return spans;
 }
 
-export function readButtons({ reply_markup }: SentContent): Button[][] {
+function readButtons({ reply_markup }: SentContent): Button[][] {
   const rows = reply_markup?.inline_keyboard ?? [];
   if (rows.flat().some(({ url, callback_data = '' }) => !url && (callback_data === '' || Buffer.byteLength(callback_data) > 64)))
     throw badRequest('BUTTON_DATA_INVALID');

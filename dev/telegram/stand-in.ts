@@ -10,10 +10,10 @@ import { BOT, Chat } from './chat';
 import { serveChatPage } from './chat-page';
 import { Updates } from './updates';
 
-export type BotCall = { method: string; body: Record<string, unknown> };
+type BotCall = { method: string; body: Record<string, unknown> };
 
 /** Runs before each call. It may wait, throw a `BotApiError`, or return `'drop'` to cut the connection. */
-export type Interceptor = (call: BotCall) => 'drop' | void | Promise<'drop' | void>;
+type Interceptor = (call: BotCall) => 'drop' | void | Promise<'drop' | void>;
 
 /** Speaks the Bot API over HTTP on loopback, and serves a page where a person chats with the bot. */
 export class TelegramStandIn implements World {

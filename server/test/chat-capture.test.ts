@@ -131,6 +131,7 @@ it('says why a message was not added', async () => {
   assistant.intercept = () => ({ status: 500, body: {} });
   expect((await speak(user)).text).toContain('could not be transcribed');
   expect((await say(user, 'A photo', { text: undefined, photo: [{ file_id: 'photo' }] })).text).toContain('To add a task');
+  expect((await say(user, 'A place', { text: undefined, location: { latitude: 50, longitude: 30 } })).text).toContain('To add a task');
   expect((await say(user, '/help')).text).toContain('/today');
   await world.query('update users set task_count = 100000 where id = $1', [user.id]);
   expect((await say(user, 'One more')).text).toContain('full');

@@ -1,4 +1,5 @@
 import type { ChatTypeContext, Context } from 'grammy';
+import type { Message } from 'grammy/types';
 import type { ChatUser } from '../services/bot-link';
 import type { Deps } from '../services/deps';
 import type { Content } from '../services/messages/draft';
@@ -29,11 +30,17 @@ export function handleConversation(chats: PrivateChats, deps: Deps): void {
       await Promise.all([context.editMessageText(html, messageOptions(buttons)), context.answerCallbackQuery()]);
   }
 
+  function capture(context: InChat, user: ChatUser, message: Message): Promise<Content> {
+    if (message.voice)
+      context.replyWithChatAction('typing').catch(() => {});
+    return captureMessage(deps, user, message);
+  }
+
   handleSignIn(chats, deps);
   chats.command('today', context => answer(context, async user => ({ html: await todayText(deps, user.id), buttons: [] })));
   chats.hears(/^\/[\w@]+$/, context => answer(context, user => say(user, 'help')));
 
-  chats.on(['message:text', 'message:caption', 'message:voice'], context => answer(context, user => captureMessage(deps, user, context.message)));
+  chats.on(['message:text', 'message:caption', 'message:voice'], context => answer(context, user => capture(context, user, context.message)));
   // An album arrives as several messages, and only one of them has its caption.
   chats.on(['message:file', 'message:location', 'message:contact', 'message:poll'], context =>
     context.message.media_group_id ?? answer(context, user => say(user, 'help')));
@@ -43,7 +50,7 @@ export function handleConversation(chats: PrivateChats, deps: Deps): void {
     const quoted = context.msg?.reply_to_message;
     return answer(context, async (user) => {
       await turnCaptureOn(deps, user.id);
-      return quoted ? captureMessage(deps, user, quoted) : say(user, 'turnedOn');
+      return quoted ? capture(context, user, quoted) : say(user, 'turnedOn');
     });
   });
 

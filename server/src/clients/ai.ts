@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { postTo } from './model-server';
 
 /** `input` travels as JSON in a message of its own, apart from the instructions. */
-export type Question<Answer> = { name: string; instructions: string; input: object; answer: z.ZodType<Answer> };
+type Question<Answer> = { name: string; instructions: string; input: object; answer: z.ZodType<Answer> };
 export type Ai = { ask: <Answer>(question: Question<Answer>) => Promise<Answer> };
 
 const MAX_TOKENS = 2000;

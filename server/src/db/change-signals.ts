@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
 /** Its payload is the id of the user whose records changed. */
-export const CHANGE_CHANNEL = 'planner_changed';
+const CHANGE_CHANNEL = 'planner_changed';
 const RECONNECT_MS = 1000;
 const ANNOUNCEMENT_GAP_MS = 10;
 

@@ -19,7 +19,7 @@ export async function findChatUser(db: Db, telegramId: number): Promise<ChatUser
 }
 
 /** Links a new account to its chat and starts its digests. An older account's link was made active by Start. */
-export async function activateLink(tx: Db, link: { userId: string; chatId: number }, now: Date): Promise<void> {
+export async function linkChat(tx: Db, link: { userId: string; chatId: number }, now: Date): Promise<void> {
   const { rowCount } = await tx.insert(botLinks).values({ ...link, active: true, linkedAt: now.toISOString() }).onConflictDoNothing();
   if (rowCount === 0)
     return;

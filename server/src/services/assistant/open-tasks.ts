@@ -4,6 +4,7 @@ import { LIMITS } from '@pora/core/model/limits';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { tasks } from '../../db/schema/planner';
 import { Refusal } from '../../lib/errors';
+import { head } from '../../lib/text';
 
 /** All that the AI server ever learns of a task. */
 type SharedTask = { title: string; notes?: string; due?: string };
@@ -27,7 +28,7 @@ async function mostUrgent(db: Db, which: SQL | undefined, notesLength: number): 
     .limit(MAX_TASKS);
   return rows.map(({ title, notes, dueDate, dueTime }) => ({
     title,
-    notes: [...notes].slice(0, notesLength).join('') || undefined,
+    notes: head(notes, notesLength) || undefined,
     due: [dueDate, dueTime].join(' ').trim() || undefined,
   }));
 }

@@ -7,14 +7,14 @@ import { inTransaction } from '../../db/database';
 import { loginCodes } from '../../db/schema/accounts';
 import { Refusal } from '../../lib/errors';
 import { digestOf, newSecret } from '../../lib/secrets';
-import { activateLink } from '../bot-link';
+import { linkChat } from '../bot-link';
 import { openAccount } from './open-account';
 import { startSession } from './sessions';
 
 const CODE_LIFE_MS = 10 * MINUTE_MS;
 
 type LoginCode = typeof loginCodes.$inferSelect;
-export type TelegramPerson = { telegramId: number; displayName: string };
+type TelegramPerson = { telegramId: number; displayName: string };
 
 export async function issueLoginCode(deps: Deps, request: LoginCodeRequest): Promise<LoginCodeReply> {
   const { language, timeZone, dateOrder, device = 'unknown' } = request;
@@ -49,7 +49,7 @@ export function confirmLogin(deps: Deps, code: string, person: TelegramPerson): 
     if (login?.userId === null) {
       const { language, timeZone, dateOrder } = login;
       const userId = await openAccount(tx, { ...person, language, timeZone, dateOrder }, now);
-      await activateLink(tx, { userId, chatId: person.telegramId }, now);
+      await linkChat(tx, { userId, chatId: person.telegramId }, now);
       await tx.update(loginCodes).set({ userId }).where(eq(loginCodes.code, code));
     }
     return login;

@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS } from '@pora/core/model/defaults';
 import { inboxId } from '@pora/core/model/ids';
 import { categories, settings, users } from '../../db/schema/planner';
 
-export type Newcomer = {
+type Newcomer = {
   telegramId: number;
   displayName: string;
   language: Language;

@@ -5,7 +5,6 @@ import type { Deps } from '../deps';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@pora/core/time/days';
 import { and, eq, exists, gt, ne, sql } from 'drizzle-orm';
-import { CHANGE_CHANNEL } from '../../db/change-signals';
 import { prepared } from '../../db/database';
 import { sessions, sessionTokens } from '../../db/schema/accounts';
 import { Refusal } from '../../lib/errors';
@@ -63,8 +62,7 @@ export async function authenticate({ db, clock }: Deps, token: string): Promise<
 }
 
 /** The signal wakes that device if it is open, and its next call signs it out. */
-export async function endSession({ db }: Deps, { userId, sessionId }: Caller): Promise<void> {
-  await db.delete(sessions)
-    .where(and(eq(sessions.id, sessionId), eq(sessions.userId, userId)))
-    .returning({ signalled: sql`pg_notify(${CHANGE_CHANNEL}, ${userId})` });
+export async function endSession({ db, signals }: Deps, { userId, sessionId }: Caller): Promise<void> {
+  await db.delete(sessions).where(and(eq(sessions.id, sessionId), eq(sessions.userId, userId)));
+  void signals.announce(db, userId);
 }

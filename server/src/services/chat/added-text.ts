@@ -1,7 +1,7 @@
 import type { Planner } from '@pora/core/model/planner';
 import type { Task } from '@pora/core/model/records';
 import type { Pattern, Repeat } from '@pora/core/tasks/repeat-rule';
-import type { Voice } from '../messages/voice';
+import type { Wording } from '../messages/wording';
 import { settingsOf, userOf } from '@pora/core/model/planner';
 import { heldUntil } from '@pora/core/reminders/quiet-hours';
 import { fireTime } from '@pora/core/reminders/timing';
@@ -9,13 +9,13 @@ import { parseRepeat } from '@pora/core/tasks/repeat-rule';
 import { tagsOf } from '@pora/core/tasks/tags';
 import { wallClock } from '@pora/core/time/zone';
 import { escapeHtml } from '../../lib/html';
-import { shortened } from '../import/fit';
-import { momentText } from '../messages/voice';
+import { shortened } from '../../lib/text';
+import { momentText } from '../messages/wording';
 
 /** Keeps the reply within a message, even when the message was all tags. */
 const TAG_CHARACTERS = 500;
 
-function daysText({ t }: Voice, pattern: Pattern): string | undefined {
+function daysText({ t }: Wording, pattern: Pattern): string | undefined {
   const weekdays = t('chat.repeat.weekdays', { returnObjects: true });
   if (pattern.unit === 'weekly')
     return pattern.weekdays.map(weekday => weekdays[weekday]).join(', ');
@@ -27,18 +27,18 @@ function daysText({ t }: Voice, pattern: Pattern): string | undefined {
   return on === 'last' ? t('chat.repeat.lastDay') : t('chat.repeat.day', { day: on });
 }
 
-function repeatText(voice: Voice, repeat: Repeat): string {
-  const { t } = voice;
+function repeatText(wording: Wording, repeat: Repeat): string {
+  const { t } = wording;
   return [
     repeat.every === 1 ? t(`chat.repeat.each.${repeat.unit}`) : t(`chat.repeat.every.${repeat.unit}`, { count: repeat.every }),
-    repeat.fromDone ? t('chat.repeat.fromDone') : daysText(voice, repeat),
-    repeat.until && t('chat.repeat.until', { when: momentText(voice, { day: repeat.until, time: null }) }),
+    repeat.fromDone ? t('chat.repeat.fromDone') : daysText(wording, repeat),
+    repeat.until && t('chat.repeat.until', { when: momentText(wording, { day: repeat.until, time: null }) }),
   ].filter(Boolean).join(' · ');
 }
 
 /** Everything that was understood from a message, in Telegram's HTML. */
-export function addedText(voice: Voice, planner: Planner, task: Task): string {
-  const { t } = voice;
+export function addedText(wording: Wording, planner: Planner, task: Task): string {
+  const { t } = wording;
   const { title, dueDate, dueTime, repeatRule, priority, notes } = task;
   const { timeZone } = userOf(planner);
   const repeat = repeatRule && parseRepeat(repeatRule);
@@ -46,11 +46,11 @@ export function addedText(voice: Voice, planner: Planner, task: Task): string {
   const held = fireAt && fireAt > new Date(task.createdAt) && heldUntil(fireAt, settingsOf(planner), timeZone);
   return [
     t('chat.added', { title }),
-    dueDate && t('messages.due', { when: momentText(voice, { day: dueDate, time: dueTime }) }),
-    repeat && repeatText(voice, repeat),
+    dueDate && t('messages.due', { when: momentText(wording, { day: dueDate, time: dueTime }) }),
+    repeat && repeatText(wording, repeat),
     priority !== 0 && t(`chat.priority.${priority}`),
     escapeHtml(shortened(tagsOf(planner, task.id).map(tag => `#${tag.name}`).join(' '), TAG_CHARACTERS)),
     notes && t('chat.inNotes'),
-    held && t('chat.held', { when: momentText(voice, wallClock(held, timeZone)) }),
+    held && t('chat.held', { when: momentText(wording, wallClock(held, timeZone)) }),
   ].filter(Boolean).join('\n');
 }

@@ -13,7 +13,7 @@ import { DAY_MS } from '@pora/core/time/days';
 import { and, eq } from 'drizzle-orm';
 import { settings, tasks } from '../../db/schema/planner';
 import { Refusal } from '../../lib/errors';
-import { voiceFor } from '../messages/voice';
+import { wordingFor } from '../messages/wording';
 import { writePlanner } from '../sync/write-planner';
 import { addedText } from './added-text';
 import { hearVoice } from './hear-voice';
@@ -21,11 +21,11 @@ import { taskFromMessage } from './task-from-message';
 
 /** The answer follows from the task as it now stands, so a repeated update or press gets a true one. */
 function describe(deps: Deps, planner: Planner, taskId: string): Content {
-  const voice = voiceFor(deps, userOf(planner), deps.clock());
+  const wording = wordingFor(deps, userOf(planner), deps.clock());
   const task = planner.task.get(taskId);
   if (task && isLive(task))
-    return { html: addedText(voice, planner, task), buttons: [[{ text: voice.t('chat.undo'), callback_data: `capture:undo:${taskId}` }]] };
-  return { html: task?.title ? voice.t('chat.undone', { title: task.title }) : voice.t('messages.deleted.task'), buttons: [] };
+    return { html: addedText(wording, planner, task), buttons: [[{ text: wording.t('chat.undo'), callback_data: `capture:undo:${taskId}` }]] };
+  return { html: task?.title ? wording.t('chat.undone', { title: task.title }) : wording.t('messages.deleted.task'), buttons: [] };
 }
 
 /** Telegram keeps an update for a day at most, so an older message is one that the user has just asked to add. */

@@ -5,7 +5,7 @@ import type { Translate } from '../../lib/i18n';
 import { lengthOf, LIMITS } from '@pora/core/model/limits';
 import { parseQuickAdd } from '@pora/core/quick-add/index';
 import { toTagName } from '@pora/core/tasks/tags';
-import { shortened } from '../import/fit';
+import { shortened } from '../../lib/text';
 
 /** A chat has no form to correct, so words that would make an invalid task stay in its title. */
 function parseLeniently(text: string, options: QuickAddOptions): QuickAddResult {

@@ -10,7 +10,7 @@ export type Reader = { userId: string; now: Date; timeZone: string; language: La
 export type DraftList = { name: string; kind: CategoryKind };
 
 /** Something adjusted or not understood. `kept` becomes a line of the task's notes. */
-export type Remark = { notice: NoticeCode; kept?: [label: keyof Labels, text: string] };
+type Remark = { notice: NoticeCode; kept?: [label: keyof Labels, text: string] };
 
 export type DraftTask = {
   list: DraftList;

@@ -3,15 +3,7 @@ import type { DraftTask } from './draft';
 import type { Labels } from './wording';
 import { LIMITS } from '@pora/core/model/limits';
 import { toTagName } from '@pora/core/tasks/tags';
-
-/** The first `max` code points. */
-function head(text: string, max: number): string {
-  return text.length <= max ? text : [...text.slice(0, 2 * max)].slice(0, max).join('');
-}
-
-export function shortened(text: string, max: number): string {
-  return head(text, max) === text ? text : `${head(text, max - 1)}…`;
-}
+import { head, shortened } from '../../lib/text';
 
 export function oneLine(text: string): string {
   return text.split('\n').map(line => line.trim()).filter(Boolean).join(' ');

@@ -5,8 +5,9 @@ import { SORT_STEP, sortIndexAt } from '@pora/core/model/defaults';
 import { derivedId, inboxId } from '@pora/core/model/ids';
 import { LIMITS } from '@pora/core/model/limits';
 import { fold } from '@pora/core/text/fold';
+import { shortened } from '../../lib/text';
 import { counter, inTurns } from './bulk';
-import { fitNotes, fitTags, fitTitle, flatten, oneLine, shortened } from './fit';
+import { fitNotes, fitTags, fitTitle, flatten, oneLine } from './fit';
 import { checkLimit } from './refusal';
 
 const INBOX_NAMES = ['', 'inbox', 'вхідні', 'входящие'];

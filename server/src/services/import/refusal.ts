@@ -21,11 +21,7 @@ export class FileRefused extends Error {
   }
 }
 
-export function tooLarge(limit: keyof typeof FILE_LIMITS): FileRefused {
-  return new FileRefused(limit, { limit: FILE_LIMITS[limit] });
-}
-
 export function checkLimit(limit: keyof typeof FILE_LIMITS, amount: number): void {
   if (amount > FILE_LIMITS[limit])
-    throw tooLarge(limit);
+    throw new FileRefused(limit, { limit: FILE_LIMITS[limit] });
 }

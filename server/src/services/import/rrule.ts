@@ -5,7 +5,7 @@ import { formatRepeat, MAX_EVERY, parseRepeat, WEEKDAY_CODES } from '@pora/core/
 import { daysBetween, partsOf, plusDays, twoDigits, weekdayOf } from '@pora/core/time/days';
 
 /** The deadline's day for the user, and in the zone that the rule was written in. */
-export type RuleDays = { due: Day; original: Day };
+type RuleDays = { due: Day; original: Day };
 /** Gives a part of the rule and crosses it off. A rule with a part left over says more than Pora can hold. */
 type Take = (name: string) => string | undefined;
 

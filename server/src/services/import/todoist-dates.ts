@@ -14,7 +14,7 @@ const HALF_A_YEAR_MS = 183 * DAY_MS;
 /** "every!" counts from completion, in any language. */
 const FROM_DONE = /^(\p{L}+)!/u;
 
-export type TodoistDate = { dueDate: Day; dueTime: Time | null; repeatRule: string | null; doubt?: NoticeCode };
+type TodoistDate = { dueDate: Day; dueTime: Time | null; repeatRule: string | null; doubt?: NoticeCode };
 export type TodoistDateReader = (words: string) => TodoistDate | null;
 
 /** Todoist's own shorthands, and a spreadsheet's `4-Jan-27`, in words that Quick Add knows. */

@@ -24,10 +24,13 @@ export function textOf({ name, bytes }: NamedFile): string {
 
 /** Stops at the first byte past the limit for the file's kind. `onGrowth` is told the size so far, and may refuse it too. */
 export async function receive({ filename, file }: Upload, content: ScratchFile, onGrowth: (bytes: number) => void): Promise<ReceivedFile> {
+  let isBackup = false;
   try {
     for await (const piece of file.iterator({ destroyOnReturn: false })) {
-      await content.append(piece);
-      checkLimit(await isJson(content) ? 'backupMegabytes' : 'megabytes', content.size / MEGABYTE);
+      const { start } = await content.append(piece);
+      if (start < OPENING.length)
+        isBackup = await isJson(content);
+      checkLimit(isBackup ? 'backupMegabytes' : 'megabytes', content.size / MEGABYTE);
       onGrowth(content.size);
     }
   }

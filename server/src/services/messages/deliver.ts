@@ -17,7 +17,7 @@ import { countChatMessage, pauseChat, waitForTurn } from './pace';
 const RETRY_MINUTES = [1, 5, 15];
 
 type Message = Reminder | Digest;
-export type Outgoing = { message: Message; chatId: number; compose: () => Content };
+type Outgoing = { message: Message; chatId: number; compose: () => Content };
 
 const isDigest = (message: Message): message is Digest => 'kind' in message;
 

@@ -1,8 +1,8 @@
 import type { Digest } from '../../db/schema/messages';
 import type { DayReport, ListedTask } from './day-report';
-import type { Voice } from './voice';
+import type { Wording } from './wording';
 import { escapeHtml } from '../../lib/html';
-import { fullDayText, momentText } from './voice';
+import { fullDayText, momentText } from './wording';
 
 /** Telegram's 4,096 characters, less room for the headings and the last line. */
 const LIST_CHARACTERS = 3700;
@@ -24,15 +24,15 @@ function fitted(sections: Section[]): Section[] {
   return sections.map(section => ({ ...section, lines: section.lines.slice(0, depth) }));
 }
 
-export function digestText(voice: Voice, kind: Digest['kind'], report: DayReport): string {
-  const { t } = voice;
+export function digestText(wording: Wording, kind: Digest['kind'], report: DayReport): string {
+  const { t } = wording;
   const { day, overdue, due, completed, habits } = report;
   const unchecked = habits.filter(habit => !habit.checked);
 
   function taskLine({ title, dueDate, dueTime, priority }: ListedTask): string {
     const name = `${escapeHtml(title)}${priority === 1 ? ' ❗' : ''}`;
     if (dueDate !== null && dueDate !== day)
-      return `• ${name} · ${momentText(voice, { day: dueDate, time: null })}`;
+      return `• ${name} · ${momentText(wording, { day: dueDate, time: null })}`;
     return dueTime ? `• ${dueTime} ${name}` : `• ${name}`;
   }
 
@@ -58,7 +58,7 @@ export function digestText(voice: Voice, kind: Digest['kind'], report: DayReport
   ];
 
   return [
-    t(`messages.digest.${kind}`, { day: fullDayText(voice, day) }),
+    t(`messages.digest.${kind}`, { day: fullDayText(wording, day) }),
     !isMorning && results.filter(Boolean).join('\n'),
     ...sections.map(({ heading, lines }) => [`<b>${heading}</b>`, ...lines].join('\n')),
     sections.length === 0 && t(isMorning ? 'messages.digest.nothingDue' : 'messages.digest.nothingLeft'),

@@ -9,7 +9,7 @@ import { wallClock } from '@pora/core/time/zone';
 import { reportOnDay } from './day-report';
 import { armDigests } from './digest-schedule';
 import { digestText, hasNews } from './digest-text';
-import { voiceFor } from './voice';
+import { wordingFor } from './wording';
 
 export async function draftDigest(deps: Deps, { tx, now, load }: Writer, digest: Digest): Promise<Draft> {
   const { kind, day } = digest;
@@ -32,5 +32,5 @@ export async function draftDigest(deps: Deps, { tx, now, load }: Writer, digest:
   const report = await reportOnDay(tx, user, local.day === day ? local : { day, time: '23:59' });
   if (!hasNews(kind, report))
     return { action: 'drop' };
-  return { action: 'send', compose: () => ({ html: digestText(voiceFor(deps, user, now), kind, report), buttons: [] }) };
+  return { action: 'send', compose: () => ({ html: digestText(wordingFor(deps, user, now), kind, report), buttons: [] }) };
 }

@@ -3,13 +3,13 @@ import { userOf } from '@pora/core/model/planner';
 import { writePlanner } from '../sync/write-planner';
 import { reportOnDay } from './day-report';
 import { digestText } from './digest-text';
-import { voiceFor } from './voice';
+import { wordingFor } from './wording';
 
 /** The morning digest as of now, in Telegram's HTML. On an empty day it says so. */
 export function todayText(deps: Deps, userId: string): Promise<string> {
   return writePlanner(deps, userId, async ({ tx, now, load }) => {
     const user = userOf(await load());
-    const voice = voiceFor(deps, user, now);
-    return digestText(voice, 'morningDigest', await reportOnDay(tx, user, voice.now));
+    const wording = wordingFor(deps, user, now);
+    return digestText(wording, 'morningDigest', await reportOnDay(tx, user, wording.now));
   });
 }

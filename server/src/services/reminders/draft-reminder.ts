@@ -9,7 +9,7 @@ import { nextHabitReminder } from '@pora/core/reminders/habit-timing';
 import { plusDays } from '@pora/core/time/days';
 import { instantOf, wallClock } from '@pora/core/time/zone';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { voiceFor } from '../messages/voice';
+import { wordingFor } from '../messages/wording';
 import { armHabits } from './habit-schedule';
 import { armNags } from './nags';
 import { reminderContent } from './reminder-text';
@@ -32,7 +32,7 @@ export async function draftReminder(deps: Deps, writer: Writer, reminder: Remind
   if (!isCurrent || standingOf(subject) !== 'open')
     return { action: 'drop' };
   const until = releaseTime(subject, writer.now);
-  return until ? { action: 'hold', until } : { action: 'send', compose: () => reminderContent(voiceFor(deps, user, writer.now), subject) };
+  return until ? { action: 'hold', until } : { action: 'send', compose: () => reminderContent(wordingFor(deps, user, writer.now), subject) };
 }
 
 /** After a task's reminder was sent or given up on: shows which on the task, and goes on nagging. */

@@ -13,7 +13,7 @@ import { HOUR_MS, MINUTE_MS, plusDays } from '@pora/core/time/days';
 import { instantOf, wallClock } from '@pora/core/time/zone';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import { reminders } from '../../db/schema/messages';
-import { momentText, voiceFor } from '../messages/voice';
+import { momentText, wordingFor } from '../messages/wording';
 import { writePlanner } from '../sync/write-planner';
 import { belongTo } from './reminder-rows';
 import { keyboard, nameOf } from './reminder-text';
@@ -66,8 +66,8 @@ export function pressButton(deps: Deps, userId: string, { button, reminderId }: 
       return;
     const subject = await loadSubject(writer, reminder);
     const user = userOf(subject.planner);
-    const voice = voiceFor(deps, user, writer.now);
-    const { t } = voice;
+    const wording = wordingFor(deps, user, writer.now);
+    const { t } = wording;
     const standing = standingOf(subject);
 
     if (standing === 'deleted' || standing === 'archived') {
@@ -77,14 +77,14 @@ export function pressButton(deps: Deps, userId: string, { button, reminderId }: 
     if (standing === 'open' && button !== 'done') {
       const end = await snooze(writer, subject, button);
       const release = releaseTime(subject, end);
-      const notice = t(release ? 'messages.snoozedPastQuiet' : 'messages.snoozed', { when: momentText(voice, wallClock(release ?? end, user.timeZone)) });
-      return { notice, html: `💤 <b>${nameOf(subject)}</b>\n${notice}`, buttons: keyboard(voice, subject, [['done']]) };
+      const notice = t(release ? 'messages.snoozedPastQuiet' : 'messages.snoozed', { when: momentText(wording, wallClock(release ?? end, user.timeZone)) });
+      return { notice, html: `💤 <b>${nameOf(subject)}</b>\n${notice}`, buttons: keyboard(wording, subject, [['done']]) };
     }
     if (standing === 'open')
       await complete(writer, subject);
     const next = writer.set.get('task', successorId(subject.record.id));
     const notice = t(standing === 'open' ? 'messages.done' : 'messages.alreadyDone');
-    const coming = next?.dueDate && wantsReminders(next) ? ` ${t('messages.next', { when: momentText(voice, { day: next.dueDate, time: next.dueTime }) })}` : '';
+    const coming = next?.dueDate && wantsReminders(next) ? ` ${t('messages.next', { when: momentText(wording, { day: next.dueDate, time: next.dueTime }) })}` : '';
     return { notice, html: `✅ <s>${nameOf(subject)}</s>\n${notice}${coming}`, buttons: [] };
   });
 }

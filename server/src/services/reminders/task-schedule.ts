@@ -9,7 +9,7 @@ import { restartNags } from './nags';
 import { armReminders, cancelTaskReminders, resumeTaskReminders } from './reminder-rows';
 
 /** The zone that the user is in now, and the one they were in when they made a change. */
-export type Zones = { current: string; at: (at: Instant) => string };
+type Zones = { current: string; at: (at: Instant) => string };
 
 /** `reopened`: the task came back with this reminder, as against the user having just set it. */
 type Gained = Slot & { at: Instant; reopened: boolean };
