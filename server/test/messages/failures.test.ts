@@ -122,7 +122,7 @@ it('keeps the bot token and the task out of the log when the network fails', asy
   world.telegram.intercept = ({ method }) => method === 'sendMessage' ? 'drop' : undefined;
   await reach(kyiv('15:00'));
   user.chat.start();
-  await until(() => world.logLines.some(line => line.includes('A reply was not sent')));
+  await until(() => world.logLines.some(line => line.includes('A bot update failed')));
   const log = world.logLines.join('');
   expect(log).toContain('Network request for \'sendMessage\' failed');
   for (const secret of [world.telegram.token.split(':')[1], 'Pay rent'])

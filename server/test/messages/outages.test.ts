@@ -4,7 +4,7 @@ import { BotApiError } from '../../../dev/telegram/bot-api-error';
 import { presentCode } from '../../../test/support/api-user';
 import { until } from '../../../test/support/until';
 import { World } from '../../../test/support/world';
-import { addTask, kyiv, remindersIn, stallMessages, useMessages } from './use-messages';
+import { addTask, kyiv, remindersIn, stallMessages, startProcess, useMessages } from './use-messages';
 
 const { world, query, reach, rowsOf, settled } = useMessages();
 
