@@ -1,6 +1,7 @@
 import type { NamedFile } from './upload';
 import { Buffer } from 'node:buffer';
 import { strFromU8, Unzip, UnzipInflate, unzipSync } from 'fflate';
+import { inTurns } from './bulk';
 import { checkLimit, FileRefused, MEGABYTE } from './refusal';
 
 /** Deflate grows at most a thousandfold, which bounds what one piece can unpack to. */
@@ -24,7 +25,7 @@ function declaredSize(archive: Uint8Array): number {
 }
 
 /** Piece by piece, because the sizes that an archive declares may be false. */
-function inflateAll(archive: Uint8Array): NamedFile[] {
+async function inflateAll(archive: Uint8Array): Promise<NamedFile[]> {
   let left = declaredSize(archive);
   const files: { name: string; pieces: Uint8Array[] }[] = [];
   const unzip = new Unzip((entry) => {
@@ -40,19 +41,18 @@ function inflateAll(archive: Uint8Array): NamedFile[] {
   });
   unzip.filenameDecoder = filenameDecoder;
   unzip.register(UnzipInflate);
-  for (let start = 0; start < archive.length; start += PIECE_BYTES) {
-    unzip.push(archive.subarray(start, start + PIECE_BYTES), start + PIECE_BYTES >= archive.length);
-    if (left < 0)
-      break;
-  }
+  await inTurns(Array.from({ length: Math.ceil(archive.length / PIECE_BYTES) }, (_, index) => index * PIECE_BYTES), (start) => {
+    if (left >= 0)
+      unzip.push(archive.subarray(start, start + PIECE_BYTES), start + PIECE_BYTES >= archive.length);
+  });
   if (left !== 0)
     throw new FileRefused('damagedZip');
   return files.map(({ name, pieces }) => ({ name, bytes: Buffer.concat(pieces) }));
 }
 
-export function unpack(archive: Uint8Array): NamedFile[] {
+export async function unpack(archive: Uint8Array): Promise<NamedFile[]> {
   try {
-    return inflateAll(archive).filter(file => !isClutter(file.name));
+    return (await inflateAll(archive)).filter(file => !isClutter(file.name));
   }
   catch (error) {
     throw error instanceof FileRefused ? error : new FileRefused('damagedZip');

@@ -2,6 +2,7 @@ import type { Change } from '@pora/core/model/changes';
 import type { Entity } from '@pora/core/model/records';
 import type { ScratchFile, Span } from '../../lib/scratch-file';
 import type { Incoming, Records } from './incoming';
+import { Buffer } from 'node:buffer';
 import { habitCheckId, inboxId } from '@pora/core/model/ids';
 import { changeSchema } from '@pora/core/model/schemas';
 import { EXPORT_FORMAT_VERSION } from '../account/export';
@@ -34,6 +35,17 @@ function toChange(entity: Entity, row: Row, place: string): Change {
   return data;
 }
 
+async function putNotesAside(tasks: Records['task'], file: ScratchFile, spans: Contents['longNotes']): Promise<void> {
+  const long = tasks.filter(({ fields: { notes = '' } }) => notes.length > NOTES_IN_MEMORY);
+  let { start } = await file.append(long.map(task => task.fields.notes).join(''));
+  for (const { id, fields } of long) {
+    const length = Buffer.byteLength(fields.notes ?? '');
+    spans.set(id, { start, length });
+    start += length;
+    fields.notes = '';
+  }
+}
+
 /** Checks each row as it is read, so a file is refused at its first fault and nothing unchecked is held. */
 async function readContents(file: ScratchFile): Promise<Contents> {
   const records: Records = { category: [], task: [], tag: [], taskTag: [], habit: [], habitCheck: [] };
@@ -42,7 +54,7 @@ async function readContents(file: ScratchFile): Promise<Contents> {
   const taskIds = new Set<string>();
   let [rows, kept] = [0, 0];
 
-  async function keep(change: Change, place: string): Promise<void> {
+  function keep(change: Change, place: string): void {
     checkLimit('records', ++kept);
     (records[change.entity as keyof Records] as object[]).push(change);
     if (change.entity !== 'task')
@@ -50,14 +62,10 @@ async function readContents(file: ScratchFile): Promise<Contents> {
     if (taskIds.has(change.id))
       throw new FileRefused('badValue', { place: `${place}.id` });
     checkLimit('tasks', taskIds.add(change.id).size);
-    const { notes = '' } = change.fields;
-    if (notes.length > NOTES_IN_MEMORY) {
-      longNotes.set(change.id, await file.append(notes));
-      change.fields.notes = '';
-    }
   }
 
   for await (const parts of jsonParts(file.pieces())) {
+    const earlierTasks = records.task.length;
     for (const { name, index, value } of parts) {
       checkLimit('records', ++rows / ROWS_A_RECORD);
       if (name === 'formatVersion' && value !== EXPORT_FORMAT_VERSION)
@@ -68,8 +76,9 @@ async function readContents(file: ScratchFile): Promise<Contents> {
       else if (entity === 'category' && row.isInbox)
         values.inbox = row;
       else if (entity && row.removal !== 'erased')
-        await keep(toChange(entity, row, place), place);
+        keep(toChange(entity, row, place), place);
     }
+    await putNotesAside(records.task.slice(earlierTasks), file, longNotes);
   }
   const missing = NEEDED.find(name => ENTITIES.has(name) ? !Array.isArray(values[name]) : !values[name]);
   if (missing)

@@ -15,7 +15,7 @@ async function readTables(upload: NamedFile, reader: Reader): Promise<Incoming> 
   const seen = { records: 0, tasks: 0 };
   const tables: Table[] = [];
   const skipped: Notice[] = [];
-  for (const file of isZip(upload.bytes) ? unpack(upload.bytes) : [upload]) {
+  for (const file of isZip(upload.bytes) ? await unpack(upload.bytes) : [upload]) {
     const table = file === upload || /\.csv$/i.test(file.name) ? await readTable(file, seen) : null;
     // Only Todoist spreads an account over several files.
     if (table && [table, ...tables].every(each => each.source === 'todoist' || tables.length === 0))

@@ -44,6 +44,9 @@ function findHeader(text: string, name: string): Header | undefined {
   }
 }
 
+/** Made out here, or each row would keep the file's whole text in memory. */
+const rowOf = (cells: string[], places: Map<string, number>): Row => column => cells[places.get(column) ?? cells.length]?.trim() ?? '';
+
 /** Other requests get their turn between the pieces. */
 async function* inPieces(bytes: Buffer): AsyncGenerator<Buffer> {
   for (let start = 0; start < bytes.length; start += PIECE_BYTES)
@@ -76,8 +79,9 @@ export async function readTable(file: NamedFile, seen: { records: number; tasks:
       // A stray delimiter moves every later cell into the wrong column.
       if (/[^\s",;|]/.test(cells[columns.length] ?? ''))
         throw new FileRefused('extraCells', { name: file.name, line: lineOf(lines) });
-      const row: Row = column => cells[places.get(column) ?? cells.length]?.trim() ?? '';
-      if (cells.slice(0, columns.length).some(cell => cell.trim())) {
+      const own = cells.slice(0, columns.length);
+      if (own.some(cell => cell.trim())) {
+        const row = rowOf(own, places);
         checkLimit('tasks', seen.tasks += Number(source === 'ticktick' || row('type') === 'task'));
         rows.push(row);
       }

@@ -26,15 +26,16 @@ function zoneFinder(rows: Row[], userZone: string): (row: Row) => string {
 }
 
 /** Pora has no folders, so a folder is named only where it tells two lists apart. */
-function listsOf(rows: Row[]): { list: DraftList; rows: Row[] }[] {
-  return [...groupBy(rows, row => fold(row('listname'))).values()].flatMap((namesakes) => {
+async function listsOf(rows: Row[]): Promise<{ list: DraftList; rows: Row[] }[]> {
+  const foldName = remembered(fold);
+  return (await inTurns([...groupBy(rows, row => foldName(row('listname'))).values()], (namesakes) => {
     const byFolder = groupBy(namesakes, row => row('foldername'));
     return [...byFolder].map(([folder, members]) => {
       const name = `${byFolder.size > 1 && folder ? `${folder} / ` : ''}${members[0]?.('listname')}`;
       const holdsNotes = members.every(row => (row('projectkind') || row('kind')).toUpperCase() === 'NOTE');
-      return { list: { name, kind: holdsNotes ? 'ideas' : 'tasks' }, rows: members };
+      return { list: { name, kind: holdsNotes ? 'ideas' : 'tasks' } as const, rows: inListOrder(members) };
     });
-  });
+  })).flat();
 }
 
 function inListOrder(rows: Row[]): Row[] {
@@ -83,13 +84,13 @@ function takeItems(parent: DraftTask, add: (item: DraftTask) => void): void {
 
 export async function readTickTick(allRows: Row[], reader: Reader): Promise<Draft> {
   const rows = allRows.filter(row => row('listname') || row('title') || row('content'));
-  const dates = rows.flatMap(row => ['startdate', 'duedate', 'createdtime', 'completedtime'].map(row));
-  const context = { ...reader, readDate: remembered(dateReader(dates, reader)), zoneOf: zoneFinder(rows, reader.timeZone) };
-  const lists = listsOf(rows);
+  const readDate = remembered(await dateReader(rows, ['startdate', 'duedate', 'createdtime', 'completedtime'], reader));
+  const context = { ...reader, readDate, zoneOf: zoneFinder(rows, reader.timeZone) };
+  const lists = await listsOf(rows);
   const tasks: DraftTask[] = [];
   const add = (task: DraftTask): void => checkLimit('tasks', tasks.push(task));
 
-  const read = await inTurns(lists.flatMap(({ list, rows }) => inListOrder(rows).map(row => ({ list, row }))), ({ list, row }) => {
+  const read = await inTurns(lists.flatMap(({ list, rows }) => rows.map(row => ({ list, row }))), ({ list, row }) => {
     const task = readTask(row, list, context);
     add(task);
     if (isYes(row('ischecklist')) || row('kind').toUpperCase() === 'CHECKLIST')

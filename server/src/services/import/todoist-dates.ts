@@ -1,5 +1,6 @@
 import type { Day, Time } from '@pora/core/model/records';
 import type { Reader } from './draft';
+import type { Row } from './table';
 import type { NoticeCode } from './wording';
 import { daySchema } from '@pora/core/model/schemas';
 import { parseQuickAdd } from '@pora/core/quick-add';
@@ -51,9 +52,9 @@ function readWords(written: string, reader: Reader): TodoistDate | null {
   return { dueDate, dueTime, repeatRule: formatRepeat({ ...repeat, fromDone }), doubt: isLoose ? 'repeat_restarted' : undefined };
 }
 
-/** `cells` are all the file's dates. */
-export function todoistDateReader(cells: string[], reader: Reader): TodoistDateReader {
-  const readDigits = dateReader(cells, reader);
+/** `rows` are all the file's. */
+export async function todoistDateReader(rows: Row[], reader: Reader): Promise<TodoistDateReader> {
+  const readDigits = await dateReader(rows, ['date', 'deadline', 'reminderdate'], reader);
   return remembered((words): TodoistDate | null => {
     const date = readDigits(words);
     if (!date)

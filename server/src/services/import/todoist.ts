@@ -152,8 +152,7 @@ async function readProject(rows: Row[], list: DraftList, context: Context): Prom
 
 /** Each table is one project. */
 export async function readTodoist(tables: Table[], reader: Reader): Promise<Draft> {
-  const dates = tables.flatMap(table => table.rows.flatMap(row => ['date', 'deadline', 'reminderdate'].map(row)));
-  const context = { ...reader, readDate: todoistDateReader(dates, reader), readZone: remembered(knownZone) };
+  const context = { ...reader, readDate: await todoistDateReader(tables.flatMap(table => table.rows), reader), readZone: remembered(knownZone) };
   const countName = counter();
   const lists: DraftList[] = [];
   const projects: DraftTask[][] = [];

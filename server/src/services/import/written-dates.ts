@@ -1,8 +1,10 @@
 import type { DateOrder, Day, Time } from '@pora/core/model/records';
 import type { Reader } from './draft';
+import type { Row } from './table';
 import { daySchema } from '@pora/core/model/schemas';
 import { dayFrom, twoDigits } from '@pora/core/time/days';
 import { isTimeZone } from '@pora/core/time/zone';
+import { inTurns } from './bulk';
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)/;
 const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?!\d)/;
@@ -39,9 +41,11 @@ function withClock(day: Day, text: string, guessed: boolean): WrittenDate | null
   return { day, time: clock ? time : null, at, hasOffset: offset !== undefined, guessed };
 }
 
-/** Reads dates in digits, as vendors write them and as spreadsheets save them again. `cells` are all the file's dates. */
-export function dateReader(cells: string[], { dateOrder, language }: Reader): DateReader {
-  const [shown, contrary] = new Set(cells.map(orderShownBy).filter(Boolean));
+/** Reads dates in digits, as vendors write them and as spreadsheets save them again. `columns` hold all the file's dates. */
+export async function dateReader(rows: Row[], columns: string[], { dateOrder, language }: Reader): Promise<DateReader> {
+  const orders = new Set<DateOrder | undefined>();
+  await inTurns(rows, row => columns.forEach(column => orders.add(orderShownBy(row(column)))));
+  const [shown, contrary] = [...orders].filter(Boolean);
   const fileOrder = contrary ? undefined : shown;
   const userOrder = dateOrder ?? (language === 'en' ? 'mdy' : 'dmy');
   return (text) => {
