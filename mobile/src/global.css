@@ -11,6 +11,7 @@
   --font-medium: 'Inter_500Medium';
   --font-semibold: 'Inter_600SemiBold';
   --font-bold: 'Inter_700Bold';
+  --font-icons: 'ionicons';
 
   --text-brand: 40px;
   --text-brand--line-height: 48px;

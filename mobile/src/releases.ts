@@ -10,7 +10,7 @@ const MID_TASK = /^\/(?:welcome|settings)/;
 
 function hasSomethingToLose(): boolean {
   const fields = [...document.querySelectorAll<HTMLInputElement>('input, textarea')];
-  return MID_TASK.test(location.pathname) || document.querySelector('[aria-modal]') !== null || fields.some(field => field.value !== '');
+  return MID_TASK.test(location.pathname) || document.querySelector('dialog') !== null || fields.some(field => field.value !== '');
 }
 
 function followReleases(workers: ServiceWorkerContainer): void {

@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
 import type { Tone } from './tones';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
-import { withUniwind } from 'uniwind';
+import { Text, View } from 'react-native';
 import { TONES } from './tones';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-const Glyph = withUniwind(Ionicons);
-
 type Props = { name: IconName; tone?: Tone; size?: number };
 
-/** Decorative: the control or text beside it carries the label. */
+/**
+ * Decorative: the control or text beside it carries the label. It is the font's glyph in a plain `Text`,
+ * which costs a list a fraction of what the icon set's own component does.
+ */
 export function Icon({ name, tone = 'ink', size = 20 }: Props): ReactNode {
-  return <Glyph aria-hidden name={name} size={size} className={TONES[tone].text} style={{ minWidth: size }} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} className={`font-icons web:select-none ${TONES[tone].text}`} style={{ fontSize: size, width: size, lineHeight: size }}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 export function IconTile({ name, tone = 'action' }: Omit<Props, 'size'>): ReactNode {

@@ -1,13 +1,12 @@
-import type { RefObject } from 'react';
-import type { ViewProps, ViewStyle } from 'react-native';
-import { Platform } from 'react-native';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import type { ViewProps, ViewStyle } from 'react-native';
 import type { Landing, Point, Rect } from './drag/drag-state';
 import type { Tone } from './tones';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
 import { Draggable } from './drag/draggable';
 import { nearestGap } from './drag/nearest-gap';
 import { useDropZone } from './drag/use-drop-zone';
@@ -74,6 +73,8 @@ function OrderedCell({ index, style, ref, ...props }: ViewProps & { index: numbe
 /** Draws only the items in view. Inside a `DragArea`, it scrolls at its edges and takes drops between items. */
 export function SectionedList({ sections, Item, look = 'rows', columns = 1, padding, header, footer, empty, subject }: Props): ReactNode {
   const list = useRef<FlashListRef<Entry>>(null);
+  // `useTranslation` is too slow to call in every row, so a new language redraws the whole list.
+  const { language } = useTranslation().i18n;
   const entries = flatten(sections);
   const scrolled = (): number => list.current?.getAbsoluteLastScrollOffset() ?? 0;
   useEffect(() => {
@@ -107,6 +108,7 @@ export function SectionedList({ sections, Item, look = 'rows', columns = 1, padd
   return (
     <View ref={zone} collapsable={false} className="flex-1">
       <FlashList
+        key={language}
         ref={list}
         data={entries}
         numColumns={columns}

@@ -6,12 +6,12 @@ import { isOverdue } from '@pora/core/tasks/deadline';
 import { categoryOf, isOpen, subtasksOf } from '@pora/core/tasks/queries';
 import { tagsOf } from '@pora/core/tasks/tags';
 import { plusDays } from '@pora/core/time/days';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { listIcon, listName } from '@/features/lists/list-look';
 import { deadlineText, formatTime } from '@/lib/date-text';
+import { i18n } from '@/lib/i18n';
 import { useClock, useToday } from '@/store/clock';
 import { usePlanner } from '@/store/planner-store';
 import { PRIORITY_TONES, shortRepeatText, spanText } from './task-text';
@@ -22,7 +22,6 @@ export type Known = 'list' | 'today' | 'day' | 'nothing';
 type Fact = { text: string; icon?: IconName; tone?: Tone };
 
 function useDeadlineFact(task: Task, known: Known): Fact | false {
-  const { t } = useTranslation();
   const today = useToday();
   const overdue = useClock(clock => isOverdue(task, clock));
   const { dueDate, dueTime } = task;
@@ -34,12 +33,11 @@ function useDeadlineFact(task: Task, known: Known): Fact | false {
     return { icon: 'calendar-outline', text: deadlineText(task, today), tone };
   if (dueTime !== null)
     return { icon: 'time-outline', text: formatTime(dueTime), tone };
-  return known === 'day' && { icon: 'sunny-outline', text: t('dates.allDay') };
+  return known === 'day' && { icon: 'sunny-outline', text: i18n.t('dates.allDay') };
 }
 
 /** The line under a task's title. */
 export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactNode {
-  const { t } = useTranslation();
   const tags = usePlanner(planner => tagsOf(planner, task.id).map(tag => `#${tag.name}`).join('  '));
   const list = usePlanner(planner => categoryOf(planner, task));
   const parentTitle = usePlanner(planner => task.parentId && planner.task.get(task.parentId)?.title);
@@ -51,7 +49,7 @@ export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactN
 
   const candidates: (Fact | false | '' | null | undefined)[] = [
     useDeadlineFact(task, known),
-    isOpen(task) && task.reminderFailedAt && { icon: 'alert-circle-outline', text: t('reminders.failedShort'), tone: 'danger' },
+    isOpen(task) && task.reminderFailedAt && { icon: 'alert-circle-outline', text: i18n.t('reminders.failedShort'), tone: 'danger' },
     earliest > 0 && { icon: 'notifications-outline', text: spanText(earliest) },
     task.repeatRule && { icon: 'repeat-outline', text: shortRepeatText(task.repeatRule) },
     progress && { icon: 'checkmark-done-outline', text: progress },
@@ -61,8 +59,8 @@ export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactN
   const facts = candidates.filter(fact => !!fact);
   return facts.length > 0 && (
     <View className="mt-0.5 flex-row flex-wrap gap-x-2.5">
-      {facts.map(({ icon, text, tone = 'muted' }) => (
-        <View key={`${icon} ${text}`} className="max-w-full flex-row items-center gap-1">
+      {facts.map(({ icon, text, tone = 'muted' }, index) => (
+        <View key={index} className="max-w-full flex-row items-center gap-1">
           {icon && <Icon name={icon} tone={tone} size={13} />}
           <Text variant="detail" tone={tone} numberOfLines={icon ? 1 : 2} className="shrink">{text}</Text>
         </View>
@@ -72,10 +70,9 @@ export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactN
 }
 
 export function PriorityFlag({ task }: { task: Task }): ReactNode {
-  const { t } = useTranslation();
   const tone = PRIORITY_TONES[task.priority];
   return task.priority > 0 && isOpen(task) && (
-    <View accessible role="img" aria-label={t('priority.named', { name: t(`priority.${task.priority}`) })} className="flex-row items-center gap-0.5">
+    <View accessible role="img" aria-label={i18n.t('priority.named', { name: i18n.t(`priority.${task.priority}`) })} className="flex-row items-center gap-0.5">
       <Icon name="flag" tone={tone} size={13} />
       <Text variant="detailStrong" tone={tone}>{task.priority}</Text>
     </View>

@@ -2,11 +2,11 @@ import type { Task } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
 import type { Known } from './task-facts';
 import type { ItemView } from '@/components/ui/sectioned-list';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CheckCircle } from '@/components/ui/check-circle';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { i18n } from '@/lib/i18n';
 import { usePlanner } from '@/store/planner-store';
 import { openTask, toggleDone } from './task-actions';
 import { PriorityFlag, TaskFacts } from './task-facts';
@@ -31,7 +31,6 @@ export function TaskTitle({ task }: { task: Task }): ReactNode {
 
 /** Without `known` it is a checklist's row: a box and a title. */
 export function TaskRow({ task, known }: { task: Task; known?: Known }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="flex-row">
       <TaskCheck task={task} shape={known ? undefined : 'box'} className="w-11 pl-2" />
@@ -40,7 +39,7 @@ export function TaskRow({ task, known }: { task: Task; known?: Known }): ReactNo
           <TaskTitle task={task} />
           {known && <TaskFacts task={task} known={known} />}
         </View>
-        {known && task.status === 'doing' && <Text variant="tiny" tone="action" className="rounded-md bg-action-soft px-1.5 py-0.5">{t('status.doing')}</Text>}
+        {known && task.status === 'doing' && <Text variant="tiny" tone="action" className="rounded-md bg-action-soft px-1.5 py-0.5">{i18n.t('status.doing')}</Text>}
         {known && <PriorityFlag task={task} />}
       </Touchable>
     </View>

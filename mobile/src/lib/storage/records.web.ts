@@ -26,7 +26,7 @@ export const recordStorage: RecordStorage = {
   async load() {
     const tx = (await connect()).transaction(STORES);
     const [cursor = 0, json] = await Promise.all([tx.objectStore('position').get('cursor'), tx.objectStore('records').getAll()]);
-    return { cursor, records: JSON.parse(`[${json.join(',')}]`) as SyncRecord[] };
+    return { cursor, records: json.map(text => JSON.parse(text) as SyncRecord) };
   },
   async save(page) {
     const tx = (await connect()).transaction(STORES, 'readwrite');
