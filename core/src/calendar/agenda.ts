@@ -1,13 +1,35 @@
 import type { Planner } from '../model/planner';
 import type { Day, Task } from '../model/records';
 import { groupBy } from '../model/group-by';
-import { derive } from '../model/planner';
 import { byUrgency } from '../tasks/order';
 import { isOpen, presentTasks } from '../tasks/queries';
+import { anchored, nextOccurrence } from '../tasks/repeat-dates';
+import { parseRepeat } from '../tasks/repeat-rule';
 
-const tasksByDay = derive(['task'], (planner): Map<Day, Task[]> => groupBy(presentTasks(planner), task => task.dueDate));
+/** With `isForecast`, a later day of a repeat: the task itself is due earlier. */
+export type AgendaEntry = Task & { isForecast?: true };
 
-/** The tasks due on a day, open ones first. */
-export function agendaOf(planner: Planner, day: Day): Task[] {
-  return [...tasksByDay(planner).get(day) ?? []].sort((a, b) => Number(isOpen(b)) - Number(isOpen(a)) || byUrgency(a, b));
+/** A repeat that counts from completion has no later days until it is done. */
+function forecast(task: Task, first: Day, last: Day): AgendaEntry[] {
+  const repeat = task.repeatRule === null || !isOpen(task) ? null : parseRepeat(task.repeatRule);
+  if (!repeat || repeat.fromDone || task.dueDate === null)
+    return [];
+  const series = anchored(repeat, task.dueDate);
+  const entries: AgendaEntry[] = [];
+  for (let day = nextOccurrence(series, task.dueDate, first); day !== null && day <= last; day = nextOccurrence(series, day, day))
+    entries.push({ ...task, dueDate: day, isForecast: true });
+  return entries;
+}
+
+const rankOf = (entry: AgendaEntry): number => entry.isForecast ? 1 : 2 * Number(!isOpen(entry));
+
+/** What falls on each of a run of days: open tasks, then repeats still to come, then completed tasks. */
+export function agendaFor(planner: Planner, days: readonly Day[], today: Day): Map<Day, AgendaEntry[]> {
+  const [first = today, last = today] = [days[0], days.at(-1)];
+  const tasks = presentTasks(planner);
+  const entries: AgendaEntry[] = [
+    ...tasks.filter(({ dueDate }) => dueDate !== null && dueDate >= first && dueDate <= last),
+    ...tasks.filter(task => task.repeatRule !== null).flatMap(task => forecast(task, first > today ? first : today, last)),
+  ];
+  return groupBy(entries.sort((a, b) => rankOf(a) - rankOf(b) || byUrgency(a, b)), entry => entry.dueDate);
 }

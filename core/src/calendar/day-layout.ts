@@ -1,4 +1,5 @@
-import type { Task, Time } from '../model/records';
+import type { Time } from '../model/records';
+import type { AgendaEntry } from './agenda';
 import { minutesOf, timeFrom } from '../time/days';
 
 /** A deadline has no length, so every task is drawn this long. */
@@ -6,7 +7,7 @@ export const BLOCK_MINUTES = 60;
 const SLOT_MINUTES = 15;
 
 /** A task's place in its day's column. With `hidden` above 0, it stands for that many tasks that did not fit. */
-export type Block = { task: Task; minutes: number; lane: number; lanes: number; hidden: number };
+export type Block = { task: AgendaEntry; minutes: number; lane: number; lanes: number; hidden: number };
 
 function fitCluster(cluster: Block[], mostLanes: number): Block[] {
   const needed = cluster.reduce((most, block) => Math.max(most, block.lane + 1), 0);
@@ -25,7 +26,7 @@ function fitCluster(cluster: Block[], mostLanes: number): Block[] {
 }
 
 /** Puts a day's overlapping timed tasks side by side. */
-export function layOutDay(tasks: readonly Task[], mostLanes: number): Block[] {
+export function layOutDay(tasks: readonly AgendaEntry[], mostLanes: number): Block[] {
   const timed = tasks.flatMap(task => task.dueTime === null ? [] : { task, minutes: minutesOf(task.dueTime) }).sort((a, b) => a.minutes - b.minutes);
   const clusters: Block[][] = [];
   let laneEnds: number[] = [];

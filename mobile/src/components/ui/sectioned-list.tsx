@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, RefObject } from 'react';
-import type { ViewProps, ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import type { Landing, Point, Rect } from './drag/drag-state';
 import type { Tone } from './tones';
 import { FlashList } from '@shopify/flash-list';
@@ -11,6 +10,7 @@ import { Draggable } from './drag/draggable';
 import { nearestGap } from './drag/nearest-gap';
 import { useDropZone } from './drag/use-drop-zone';
 import { RowSlice, SectionLabel } from './rows';
+import { WebListCell } from './web-list-cell';
 
 export type Section = {
   key: string;
@@ -19,9 +19,13 @@ export type Section = {
   /** Goes at the end of the title's line. A section with one is shown even while it has no items. */
   action?: ReactNode;
   items: readonly { id: string }[];
+  /** In place of the list's own. */
+  Item?: ItemView;
   draggable?: boolean;
   /** Something was dropped into the gap before `items[gap]`. */
   onDrop?: (id: string, gap: number) => void;
+  /** Shown over the place where a drop would land. */
+  dropLabel?: string;
 };
 
 /** Draws the record with this id, and keeps itself up to date. */
@@ -64,12 +68,6 @@ const Cell = memo(({ Item, id, look, draggable, first, last }: CellProps): React
   return look === 'cards' ? <View className="grow p-1">{item}</View> : <RowSlice first={first} last={last}>{item}</RowSlice>;
 });
 
-/** Recycled cells lie in the document in any order, so each tells the Tab key and screen readers its place. */
-function OrderedCell({ index, style, ref, ...props }: ViewProps & { index: number; ref: RefObject<View | null> }): ReactNode {
-  useEffect(() => (ref.current as HTMLElement | null)?.parentElement?.style.setProperty('reading-flow', 'source-order'), [ref]);
-  return <View ref={ref} style={[style, { readingOrder: String(index) } as ViewStyle]} {...props} />;
-}
-
 /** Draws only the items in view. Inside a `DragArea`, it scrolls at its edges and takes drops between items. */
 export function SectionedList({ sections, Item, look = 'rows', columns = 1, padding, header, footer, empty, subject }: Props): ReactNode {
   const list = useRef<FlashListRef<Entry>>(null);
@@ -89,7 +87,7 @@ export function SectionedList({ sections, Item, look = 'rows', columns = 1, padd
       return undefined;
     const corner = { x: padding.paddingHorizontal, y: view.getFirstItemOffset() - scrolled() };
     if (section.items.length === 0)
-      return { marker: { ...corner, width: zone.width - 2 * corner.x, height: 0 }, drop: () => section.onDrop?.(id, 0) };
+      return { marker: { ...corner, width: zone.width - 2 * corner.x, height: 0 }, label: section.dropLabel, drop: () => section.onDrop?.(id, 0) };
 
     const { startIndex, endIndex } = view.computeVisibleIndices();
     const cells = entries.slice(startIndex, endIndex + 1).flatMap(({ section: own, position }, offset) => {
@@ -97,7 +95,7 @@ export function SectionedList({ sections, Item, look = 'rows', columns = 1, padd
       return cell ? [{ position, x: corner.x + cell.x, y: corner.y + cell.y, width: cell.width, height: cell.height }] : [];
     });
     const gap = nearestGap(cells, pointer, columns > 1);
-    return gap && { marker: gap.line, drop: () => section.onDrop?.(id, (cells[0]?.position ?? 0) + gap.index) };
+    return gap && { marker: gap.line, label: section.dropLabel, drop: () => section.onDrop?.(id, (cells[0]?.position ?? 0) + gap.index) };
   }
 
   const zone = useDropZone({
@@ -112,12 +110,13 @@ export function SectionedList({ sections, Item, look = 'rows', columns = 1, padd
         ref={list}
         data={entries}
         numColumns={columns}
+        drawDistance={150}
         keyExtractor={entry => entry.key}
         getItemType={entry => entry.position < 0 ? 'title' : 'item'}
         renderItem={({ item: { key, section, position } }) => position < 0
           ? <SectionLabel title={section.title ?? ''} tone={section.tone}>{section.action}</SectionLabel>
-          : <Cell Item={Item} id={key} look={look} draggable={section.draggable ?? section.onDrop !== undefined} first={position === 0} last={position === section.items.length - 1} />}
-        CellRendererComponent={Platform.OS === 'web' ? OrderedCell : undefined}
+          : <Cell Item={section.Item ?? Item} id={key} look={look} draggable={section.draggable ?? section.onDrop !== undefined} first={position === 0} last={position === section.items.length - 1} />}
+        CellRendererComponent={Platform.OS === 'web' ? WebListCell : undefined}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         ListEmptyComponent={empty}

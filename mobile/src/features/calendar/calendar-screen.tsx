@@ -25,12 +25,12 @@ export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const params = useLocalSearchParams<{ day?: string; mode?: string }>();
-  const day = params.day !== undefined && A_DAY.test(params.day) ? params.day : today;
+  const day = params.day !== undefined && A_DAY.test(params.day) ? plusDays(params.day, 0) : today;
   const mode = MODES.find(each => each === params.mode) ?? values.get('calendarMode') ?? 'week';
   const first = weekStart(day, device.firstWeekday);
 
   const goTo = (next: Day | undefined): void => router.setParams({ day: next });
-  const step = (by: number): void => goTo(mode === 'week' ? plusDays(day, 7 * by) : plusMonths(day, by));
+  const step = (by: number): void => goTo(mode === 'week' ? plusDays(first, 7 * by) : plusMonths(day, by));
   const switchMode = (next: typeof mode): void => {
     values.set('calendarMode', next);
     router.setParams({ mode: next });
@@ -49,7 +49,7 @@ export function CalendarScreen(): ReactNode {
           ? <WeekView days={daysFrom(first, 7)} onOpenDay={opened => router.setParams({ day: opened, mode: 'month' })} />
           : <MonthView selected={day} onSelect={goTo} />}
       </DragArea>
-      <AddButton dueDate={day} />
+      <AddButton dueDate={mode === 'week' && weekStart(today, device.firstWeekday) === first ? today : day} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { AgendaEntry } from '@pora/core/calendar/agenda';
 import type { Task } from '@pora/core/model/records';
 import type { Deadline } from '@pora/core/tasks/deadline';
 import type { ReactNode } from 'react';
@@ -5,6 +6,7 @@ import type { Landing, Rect } from '@/components/ui/drag/drag-state';
 import type { Tone } from '@/components/ui/tones';
 import { categoryOf, isOpen } from '@pora/core/tasks/queries';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Draggable } from '@/components/ui/drag/draggable';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/components/ui/tones';
@@ -31,19 +33,21 @@ export function calendarTone(task: Task): Tone {
 }
 
 type Props = {
-  task: Task;
+  task: AgendaEntry;
   lines: number;
   /** The box is too narrow for a word, so the title runs down its side, which is this long. */
   sideways?: number;
 };
 
-/** Fills the box that it is put in. */
+/** Fills the box that it is put in. A repeat's later day is only an outline, and stays where it is. */
 export function CalendarTask({ task, lines, sideways }: Props): ReactNode {
   const tone = calendarTone(task);
   const inset = sideways ? 'items-center justify-center' : 'px-0.75 py-1 wide:px-1.5';
+  const fill = task.isForecast ? `border border-dashed ${TONES[tone].border}` : TONES[tone].soft;
+  const Box = task.isForecast ? View : Draggable;
   return (
-    <Draggable id={task.id} className="flex-1 p-px">
-      <Touchable aria-label={`${task.title}, ${slotText(task)}`} className={`flex-1 overflow-hidden rounded-md ${inset} ${TONES[tone].soft}`} onPress={() => openTask(task.id)}>
+    <Box id={task.isForecast ? `${task.id}-${task.dueDate}` : task.id} className="flex-1 p-px">
+      <Touchable aria-label={`${task.title}, ${slotText(task)}`} className={`flex-1 overflow-hidden rounded-md ${inset} ${fill}`} onPress={() => openTask(task.id)}>
         <Text
           variant="tiny"
           tone={tone}
@@ -54,7 +58,7 @@ export function CalendarTask({ task, lines, sideways }: Props): ReactNode {
           {task.title}
         </Text>
       </Touchable>
-    </Draggable>
+    </Box>
   );
 }
 

@@ -1,29 +1,38 @@
+import type { AgendaEntry } from '@pora/core/calendar/agenda';
 import type { Day, Task } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
-import { agendaOf } from '@pora/core/calendar/agenda';
+import { agendaFor } from '@pora/core/calendar/agenda';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { useDropZone, useScroller } from '@/components/ui/drag/use-drop-zone';
 import { EmptyState } from '@/components/ui/empty-state';
 import { dayMark, DayNumber, MonthGrid, monthGridDays } from '@/components/ui/month-grid';
-import { Card, SectionLabel } from '@/components/ui/rows';
+import { Card, Row, SectionLabel } from '@/components/ui/rows';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { TONES } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsWide } from '@/components/ui/use-is-wide';
 import { openQuickAdd } from '@/features/quick-add/quick-add-state';
 import { LIST_PADDING } from '@/features/shell/screen';
+import { openTask } from '@/features/tasks/task-actions';
 import { taskItem, TaskRow } from '@/features/tasks/task-row';
-import { formatDay } from '@/lib/date-text';
+import { formatDay, formatTime } from '@/lib/date-text';
 import { useToday } from '@/store/clock';
 import { useListedPlanner } from '@/store/listed-planner';
+import { currentPlanner } from '@/store/planner-store';
 import { calendarTone, landingAt } from './calendar-task';
 import { TaskStack } from './task-stack';
 
 const AgendaItem = taskItem(task => <TaskRow task={task} known="day" />);
+const ForecastItem = taskItem(task =>
+  <Row icon="repeat-outline" tone={calendarTone(task)} label={task.title} value={task.dueTime ? formatTime(task.dueTime) : undefined} onPress={() => openTask(task.id)} />);
 
-type Props = { selected: Day; onSelect: (day: Day) => void };
+/** From this width the day's tasks go beside the month rather than under it. */
+const SIDE_BY_SIDE = 1200;
+
+type Selection = { selected: Day; onSelect: (day: Day) => void };
+type Props = Selection & { agenda: Map<Day, AgendaEntry[]> };
 
 function Dots({ tasks }: { tasks: Task[] }): ReactNode {
   return (
@@ -33,24 +42,23 @@ function Dots({ tasks }: { tasks: Task[] }): ReactNode {
   );
 }
 
-function MonthCard({ selected, onSelect }: Props): ReactNode {
+function MonthCard({ selected, onSelect, agenda }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const isWide = useIsWide();
-  const planner = useListedPlanner();
 
   const zone = useDropZone({
     locate({ id, pointer, zone: grid }) {
       const days = monthGridDays(selected);
       const [width, height] = [grid.width / 7, grid.height / (days.length / 7)];
       const [column, row] = [Math.floor(pointer.x / width), Math.floor(pointer.y / height)];
-      const [task, dueDate] = [planner.task.get(id), days[row * 7 + column]];
+      const [task, dueDate] = [currentPlanner().task.get(id), days[row * 7 + column]];
       return task && dueDate ? landingAt(task, { dueDate, dueTime: task.dueTime }, { x: column * width, y: row * height, width, height }) : undefined;
     },
   });
 
   function drawDay(day: Day, month: Day): ReactNode {
-    const tasks = agendaOf(planner, day);
+    const tasks = agenda.get(day) ?? [];
     const label = `${formatDay(day, 'full')}, ${t('task.count', { count: tasks.length })}`;
     const cell = (
       <Touchable aria-label={label} aria-current={day === selected} className={`items-center rounded-xl pt-0.5 ${isWide ? 'absolute inset-0' : 'h-12'}`} onPress={() => onSelect(day)}>
@@ -81,13 +89,18 @@ function WideMonth(props: Props): ReactNode {
   );
 }
 
-export function MonthView(props: Props): ReactNode {
+export function MonthView(selection: Selection): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
-  const tasks = agendaOf(useListedPlanner(), props.selected);
+  const isBeside = useWindowDimensions().width >= SIDE_BY_SIDE;
+  const props = { ...selection, agenda: agendaFor(useListedPlanner(), monthGridDays(selection.selected), useToday()) };
+  const tasks = props.agenda.get(props.selected) ?? [];
+  const sections = [
+    { key: 'due', items: tasks.filter(task => !task.isForecast), draggable: true },
+    { key: 'repeats', title: t('calendar.repeats'), items: tasks.filter(task => task.isForecast), Item: ForecastItem },
+  ];
   const header = (
     <>
-      {!isWide && <MonthCard {...props} />}
+      {!isBeside && <MonthCard {...props} />}
       <SectionLabel title={formatDay(props.selected, 'full')} />
     </>
   );
@@ -98,8 +111,8 @@ export function MonthView(props: Props): ReactNode {
   );
   return (
     <View className="flex-1 flex-row">
-      {isWide && <WideMonth {...props} />}
-      <SectionedList sections={[{ key: 'agenda', items: tasks, draggable: true }]} Item={AgendaItem} padding={LIST_PADDING} header={header} empty={empty} />
+      {isBeside && <WideMonth {...props} />}
+      <SectionedList sections={sections} Item={AgendaItem} padding={LIST_PADDING} header={header} empty={empty} />
     </View>
   );
 }

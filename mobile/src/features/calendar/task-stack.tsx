@@ -1,4 +1,4 @@
-import type { Task } from '@pora/core/model/records';
+import type { AgendaEntry } from '@pora/core/calendar/agenda';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CalendarTask, MoreTasks } from './calendar-task';
@@ -6,7 +6,7 @@ import { CalendarTask, MoreTasks } from './calendar-task';
 const MOST_LINES = 3;
 
 /** A day's tasks, a line each, with the last line counting any that did not fit. */
-export function TaskStack({ tasks, onMore }: { tasks: Task[]; onMore: () => void }): ReactNode {
+export function TaskStack({ tasks, onMore }: { tasks: AgendaEntry[]; onMore: () => void }): ReactNode {
   const shown = tasks.length > MOST_LINES ? tasks.slice(0, MOST_LINES - 1) : tasks;
   return (
     <>

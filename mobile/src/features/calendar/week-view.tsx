@@ -1,6 +1,7 @@
-import type { Day, Task } from '@pora/core/model/records';
+import type { AgendaEntry } from '@pora/core/calendar/agenda';
+import type { Day } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
-import { agendaOf } from '@pora/core/calendar/agenda';
+import { agendaFor } from '@pora/core/calendar/agenda';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDropZone } from '@/components/ui/drag/use-drop-zone';
@@ -16,13 +17,14 @@ import { HourGrid } from './hour-grid';
 import { TaskStack } from './task-stack';
 import { columnAt, GUTTER } from './week-geometry';
 
-export type WeekDay = { day: Day; tasks: Task[] };
+export type WeekDay = { day: Day; tasks: AgendaEntry[] };
 
 export function WeekView({ days, onOpenDay }: { days: Day[]; onOpenDay: (day: Day) => void }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const planner = useListedPlanner();
-  const week: WeekDay[] = days.map(day => ({ day, tasks: agendaOf(planner, day) }));
+  const agenda = agendaFor(planner, days, today);
+  const week: WeekDay[] = days.map(day => ({ day, tasks: agenda.get(day) ?? [] }));
 
   const allDayZone = useDropZone({
     locate({ id, pointer, zone }) {
