@@ -91,3 +91,23 @@ test.describe('with a microphone', () => {
     await expect(app.field('New task')).toHaveValue('A long story');
   });
 });
+
+test('a day picked by hand survives dismissing the draft, and takes a typed time', async ({ app, stored }) => {
+  await app.press('Add task');
+  await app.field('New task').fill('Concert friday');
+  await app.press('Friday');
+  await app.choose('Saturday, 20 March 2027');
+  await app.closeSheet();
+  await app.closeSheet();
+  await app.press('Add task');
+  await app.field('New task').pressSequentially(' at 19:00\n');
+  await stored('Concert').toMatchObject({ dueDate: '2027-03-20', dueTime: '19:00' });
+});
+
+test('a double tap on Save presses nothing under the sheet', async ({ app }) => {
+  await app.press('Add task');
+  await app.field('New task').fill('Once');
+  await app.button('Save').dblclick();
+  await expect(app.checkbox('Once')).toBeVisible();
+  await expect(app.control('tab', 'Today')).toHaveAttribute('aria-selected', 'true');
+});

@@ -112,3 +112,13 @@ test('keeps the outbox through a 401, and sends it when the same user returns', 
   await expect(app.row('Written before the 401')).toContainText('#kept');
   await stored('Written before the 401').toBeDefined();
 });
+
+test('finishes signing in after the app was closed while Telegram was in front', async ({ visitor, context, world }) => {
+  const opening = context.waitForEvent('page');
+  await visitor.press('Sign in with Telegram');
+  const telegram = await opening;
+  await telegram.waitForURL(/start=/);
+  await visitor.page.reload();
+  await confirmCode(world.newChat(), new URL(telegram.url()).searchParams.get('start'));
+  await expect(visitor.heading('Today')).toBeVisible();
+});

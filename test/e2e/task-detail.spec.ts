@@ -79,3 +79,21 @@ test('saves text when the sheet closes, and refuses text over the limit with a m
   await app.closeSheet();
   await stored('Pack light').toMatchObject({ notes: 'Kept' });
 });
+
+test('pasted lines become a subtask each, and a subtask leads back to its parent', async ({ app, page }) => {
+  await app.field('Add subtask').fill('Socks\n\nPassport');
+  await app.press('Add');
+  await app.row('Passport').click();
+  await app.press('Pack');
+  await expect(page.locator('dialog')).toHaveCount(1);
+  await expect(app.heading('Subtasks · 0/2')).toBeVisible();
+});
+
+test('a swipe down from the title’s row closes the sheet', async ({ app, page }) => {
+  await app.button('Close').click({ trial: true });
+  await page.mouse.move(150, 70);
+  await page.mouse.down();
+  await page.mouse.move(150, 700, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.locator('dialog')).toHaveCount(0);
+});

@@ -17,10 +17,12 @@ test('shows overdue, then due, then important tasks, and completes one with Undo
 test('moves every overdue task to today', async ({ app, user, stored }) => {
   await user.add('task', { title: 'Morning', dueDate: '2027-03-08', dueTime: '09:00' });
   await user.add('task', { title: 'Evening', dueDate: '2027-03-09', dueTime: '19:00' });
-  await expect(app.heading('Overdue · 2')).toBeVisible();
+  await user.add('task', { title: 'Pills', dueDate: '2027-03-09', dueTime: '08:00', repeatRule: 'daily' });
+  await expect(app.heading('Overdue · 3')).toBeVisible();
   await app.press('Move to today');
   await expect(app.heading('Today · 2')).toBeVisible();
   await stored('Evening').toMatchObject({ dueDate: '2027-03-10', dueTime: '19:00' });
+  await stored('Pills').toMatchObject({ dueDate: '2027-03-10', dueTime: '08:00' });
 });
 
 test('acceptance 5: completing a weekly task from last week makes the next one, today or later', async ({ app, user }) => {

@@ -36,7 +36,7 @@ function takePhrase(phrase: Piece[], all: Facts, taken: Taken): void {
 
 /** Reads a task's title, tags, priority, deadline and repeat from a line in English, Ukrainian or Russian. */
 export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddResult {
-  const { now, timeZone, literal = [] } = options;
+  const { now, timeZone, literal = [], given = { dueDate: null, dueTime: null } } = options;
   const clock = clockAt(now, timeZone);
   const language = guessLanguage(text, options.language);
   const dateOrder = options.dateOrder ?? (options.language === 'en' ? 'mdy' : 'dmy');
@@ -44,7 +44,7 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
   const reader = new Reader(tokens, { now, timeZone, today: clock.day, dateOrder, language });
 
   const { phrases, facts } = findPhrases(reader);
-  const schedule = scheduleOf(facts, clock, isEveningEvent(tokens));
+  const schedule = scheduleOf(facts, { now: clock, given }, isEveningEvent(tokens));
   const tags = tokens.filter(token => token.kind === 'tag').map(token => toTagName(token.text));
   const priority = tokens.filter(token => token.kind === 'priority').at(-1);
 
@@ -57,9 +57,7 @@ export function parseQuickAdd(text: string, options: QuickAddOptions): QuickAddR
     title: titleOf(text, matches),
     tags: tags.length > 1 ? [...new Set(tags)] : tags,
     priority: Number(priority?.text.charAt(1) ?? 0) as Priority,
-    dueDate: schedule?.dueDate ?? null,
-    dueTime: schedule?.dueTime ?? null,
-    repeatRule: schedule?.repeatRule ?? null,
+    ...schedule ?? { dueDate: given.dueDate, dueTime: given.dueTime, repeatRule: null },
     matches,
   };
 }

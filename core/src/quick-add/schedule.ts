@@ -1,4 +1,5 @@
-import type { Day, Time } from '../model/records';
+import type { Day } from '../model/records';
+import type { Deadline } from '../tasks/deadline';
 import type { Repeat } from '../tasks/repeat-rule';
 import type { WallClock } from '../time/zone';
 import type { Facts } from './grammar/facts';
@@ -10,7 +11,7 @@ import { minutesIn, WHOLE_DAY } from './day-parts';
 import { fillsCycle, repeats } from './grammar/facts';
 import { plusSpan } from './grammar/spans';
 
-type Schedule = { dueDate: Day | null; dueTime: Time | null; repeatRule: string | null };
+type Schedule = Deadline & { repeatRule: string | null };
 
 const DAWN = 5 * 60;
 const STORABLE_DAY = /^(?:19|20|21)\d\d-/;
@@ -59,19 +60,20 @@ function spillsOver({ part }: Facts, minutes: number, hasPassed: boolean): boole
 }
 
 /** The deadline and repeat that the facts add up to, or null if they leave the years that a task can have. */
-export function scheduleOf(given: Facts, now: WallClock, isEveningEvent: boolean): Schedule | null {
-  const facts = withinWeek(given);
+export function scheduleOf(said: Facts, { now, given }: { now: WallClock; given: Deadline }, isEveningEvent: boolean): Schedule | null {
+  const facts = withinWeek(said);
   const { clock, part } = facts;
   // With no part of the day, an hour from 1 to 6 is after noon, as it is at lunch.
   const usualPart = isEveningEvent && clock && clock.minutes < 11 * 60 ? 'evening' : 'lunch';
   const minutes = clock ?? part ? minutesIn(part ?? usualPart, clock) : null;
   const hasPassed = minutes !== null && minutes % WHOLE_DAY <= minutesOf(now.time);
-  const soonest = hasPassed ? plusDays(now.day, 1) : now.day;
-  const { first, repeat } = repeats(facts) ? series(facts, now.day, soonest) : {};
+  const from = given.dueDate ?? now.day;
+  const soonest = hasPassed && from === now.day ? plusDays(from, 1) : from;
+  const { first, repeat } = repeats(facts) ? series(facts, from, soonest) : {};
   const named = (facts.day ?? facts.end)?.day;
   const spills = minutes !== null && spillsOver(facts, minutes, hasPassed && named === now.day);
-  const dueDate = first ?? (named && spills ? plusDays(named, 1) : named) ?? (minutes !== null || facts.endOfDay ? soonest : null);
+  const dueDate = first ?? (named && spills ? plusDays(named, 1) : named) ?? (minutes !== null || facts.endOfDay ? soonest : given.dueDate);
   if ([dueDate, repeat?.until].some(day => day && !STORABLE_DAY.test(day)))
     return null;
-  return { dueDate, dueTime: minutes === null ? null : timeFrom(minutes % WHOLE_DAY), repeatRule: repeat ? formatRepeat(repeat) : null };
+  return { dueDate, dueTime: minutes === null ? given.dueTime : timeFrom(minutes % WHOLE_DAY), repeatRule: repeat ? formatRepeat(repeat) : null };
 }

@@ -1,4 +1,5 @@
 import type { DateOrder, Day, Language, Priority, Time } from '../model/records';
+import type { Deadline } from '../tasks/deadline';
 
 /** UTF-16 offsets into the text as given. */
 export type TextRange = { start: number; end: number };
@@ -12,6 +13,8 @@ export type QuickAddOptions = {
   dateOrder?: DateOrder | null;
   /** Nothing inside these ranges is recognised: that is how removing a chip returns its words to the title. */
   literal?: readonly TextRange[];
+  /** A day and time that are already chosen. Each holds unless the text names another. */
+  given?: Deadline;
 };
 
 export type QuickAddResult = {

@@ -65,9 +65,11 @@ function dropStaleParts(planner: Planner, task: Task, now: Date): Edit[] {
 
 export function makeSuccessor(planner: Planner, task: Task, now: Date): Edit[] {
   const turn = nextTurn(task, todayOf(planner, now));
+  if (!turn)
+    return [];
   const id = successorId(task.id);
   const existing = planner.task.get(id);
-  if (!turn || (existing && existing.removal !== 'undo'))
+  if (existing && existing.removal !== 'undo')
     return [];
   const instance = copyOf(task, { dueDate: turn.dueDate, repeatRule: turn.repeatRule });
   const parts = [

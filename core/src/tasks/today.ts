@@ -45,12 +45,12 @@ export function planDay(planner: Pick<Planner, 'task' | 'user'>, now: WallClock)
   return plan;
 }
 
-/** A time that has already gone by today is dropped, or the task would be overdue again at once. */
+/** A time that has already gone by today is dropped, or the task would be overdue again at once. A repeat keeps it for its later days. */
 export function moveToToday(tasks: readonly Task[], now: WallClock): Edit[] {
   return tasks.flatMap((task) => {
     const sameTime = { dueDate: now.day, dueTime: task.dueTime };
     // A bare `yearly` takes its day from the deadline, and catching up on a birthday must not move the next one.
     const anchor = task.repeatRule === 'yearly' && task.dueDate ? editTask(task.id, { repeatRule: `yearly:${task.dueDate.slice(5)}` }) : [];
-    return [...setDeadline(task, isPast(sameTime, now) ? { dueDate: now.day, dueTime: null } : sameTime), ...anchor];
+    return [...setDeadline(task, task.repeatRule === null && isPast(sameTime, now) ? { dueDate: now.day, dueTime: null } : sameTime), ...anchor];
   });
 }

@@ -10,7 +10,7 @@ export function followEdit(ranges: readonly TextRange[], before: string, after: 
   });
 }
 
-/** The text less the ranges, which are in order, and less the space before each. */
+/** The text less the ranges, which are in order, and less the space after each. */
 export function withoutRanges(text: string, ranges: readonly TextRange[]): string {
-  return ranges.reduceRight((rest, { start, end }) => rest.slice(0, start).trimEnd() + rest.slice(end), text);
+  return ranges.reduceRight((rest, { start, end }) => rest.slice(0, start) + rest.slice(end).trimStart(), text);
 }

@@ -61,3 +61,19 @@ it('takes today from the user\'s zone', () => {
 it('reports a tag that is too long, for the form to refuse', () => {
   expect(parse(`Read #${'a'.repeat(40)}`)).toMatchObject({ title: 'Read', tags: ['a'.repeat(40)] });
 });
+
+describe('a day and time that are already chosen', () => {
+  it.each([
+    ['Market', '2027-03-13', '12:00', null],
+    ['Market 11:00', '2027-03-13', '11:00', null],
+    ['Market on Friday', '2027-03-12', '12:00', null],
+    ['Yoga every week', '2027-03-13', '12:00', 'weekly:SA'],
+    ['Piano every Thursday 18:00', '2027-03-18', '18:00', 'weekly:TH'],
+  ])('yield only to what "%s" names', (text, ...[dueDate, dueTime, repeatRule]) => {
+    expect(parse(text, { given: { dueDate: '2027-03-13', dueTime: '12:00' } })).toMatchObject({ dueDate, dueTime, repeatRule });
+  });
+
+  it('do not hold a time that has passed to today', () => {
+    expect(parse('Call 9am', { given: { dueDate: '2027-03-10', dueTime: null } }).dueDate).toBe('2027-03-11');
+  });
+});

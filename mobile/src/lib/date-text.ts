@@ -6,7 +6,7 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
 import { uk } from 'date-fns/locale/uk';
-import { device } from './device';
+import { device, deviceDateOrder } from './device';
 import { currentLanguage, i18n } from './i18n';
 
 const LOCALES = { en: enUS, uk, ru };
@@ -29,12 +29,16 @@ const NEAR_DAYS = { [-1]: 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorro
 /** Weekday numbers in the order that this device shows a week. */
 export const WEEK: readonly number[] = Array.from({ length: 7 }, (_, index) => (device.firstWeekday + index) % 7);
 
+const DATE_ORDER = deviceDateOrder();
+const isMonthFirst = (): boolean => DATE_ORDER === 'mdy' && currentLanguage() === 'en';
+
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function formatDay(day: Day, pattern: keyof typeof PATTERNS): string {
-  return capitalised(format(toDate(day), PATTERNS[pattern], { locale: LOCALES[currentLanguage()] }));
+  const tokens = isMonthFirst() ? PATTERNS[pattern].replace(/d (M+)( y+)?/, (...[, month, year]) => `${month} d${year ? `,${year}` : ''}`) : PATTERNS[pattern];
+  return capitalised(format(toDate(day), tokens, { locale: LOCALES[currentLanguage()] }));
 }
 
 export function weekdayName(weekday: number, pattern: 'weekday' | 'weekdayShort' = 'weekdayShort'): string {
@@ -80,6 +84,7 @@ export function weekdaysText(weekdays: readonly number[]): string {
 
 /** "8–14 Mar", or "29 Mar – 4 Apr" across months. */
 export function dayRange(first: Day, last: Day, today: Day): string {
-  const sameMonth = first.slice(0, 7) === last.slice(0, 7);
-  return `${sameMonth ? `${Number(first.slice(8))}–` : `${formatDay(first, 'short')} – `}${shortDay(last, today)}`;
+  if (first.slice(0, 7) !== last.slice(0, 7))
+    return `${formatDay(first, 'short')} – ${shortDay(last, today)}`;
+  return shortDay(last, today).replace(/\d+/, date => `${Number(first.slice(8))}–${date}`);
 }

@@ -14,6 +14,7 @@ export async function beginSession(userId: string, token: string): Promise<void>
   await recordStorage.clear();
   if (!values.set('session', { userId, token, issuedAt: Date.now() }))
     throw new Error('This device has no room left');
+  values.remove('login');
   useSignedInUser.setState(userId);
 }
 

@@ -1,19 +1,19 @@
 import type { Planner } from '@pora/core/model/planner';
-import { useIsFocused, useRoute } from 'expo-router';
-import { useEffect, useRef } from 'react';
-import { create } from 'zustand';
+import { useNavigation, useRoute } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
+import { createStore } from 'zustand';
 import { currentPlanner, usePlannerStore } from './planner-store';
 
 const LINGER_MS = 450;
 
-const useListed = create<{ planner: Planner }>(() => ({ planner: currentPlanner() }));
+const listed = createStore<{ planner: Planner }>(() => ({ planner: currentPlanner() }));
 let lingering: ReturnType<typeof setTimeout> | undefined;
 /** The last screen to have had the focus: a task's sheet takes the focus but leaves that screen visible. */
 let screenInSight: string | undefined;
 
 function catchUp(): void {
-  if (lingering === undefined && useListed.getState().planner !== currentPlanner())
-    useListed.setState({ planner: currentPlanner() });
+  if (lingering === undefined && listed.getState().planner !== currentPlanner())
+    listed.setState({ planner: currentPlanner() });
 }
 
 usePlannerStore.subscribe(catchUp);
@@ -33,11 +33,16 @@ export function lingerLists(): void {
  */
 export function useListedPlanner(): Planner {
   const { key } = useRoute();
-  const isFocused = useIsFocused();
-  const shown = useRef(useListed.getState().planner);
-  useEffect(() => {
-    if (isFocused)
+  const navigation = useNavigation();
+  const subscribe = useCallback((redraw: () => void) => {
+    const noteFocus = (): void => {
       screenInSight = key;
-  }, [isFocused, key]);
-  return useListed(({ planner }) => isFocused || screenInSight === key ? (shown.current = planner) : shown.current);
+      redraw();
+    };
+    if (navigation.isFocused())
+      noteFocus();
+    const subscriptions = [navigation.addListener('focus', noteFocus), listed.subscribe(() => screenInSight === key && redraw())];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [key, navigation]);
+  return useSyncExternalStore(subscribe, () => listed.getState().planner);
 }

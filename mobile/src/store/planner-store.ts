@@ -13,6 +13,8 @@ import { keepInSync } from './keep-in-sync';
 
 type PlannerState = SyncState & { loadFailed: boolean };
 
+/** Long enough for the edit to be drawn first. */
+const SEND_AFTER_MS = 40;
 const INITIAL_STATE: PlannerState = { ...INITIAL_SYNC_STATE, loadFailed: false };
 
 export const usePlannerStore = create<PlannerState>(() => INITIAL_STATE);
@@ -63,8 +65,8 @@ export const serverNow = (): Date => engine?.clock.now() ?? new Date();
 /** Returns true once the edits are in the outbox. False means that the device is full and nothing changed. */
 export function commit(edits: readonly Edit[]): boolean {
   const stored = engine?.commit(edits) ?? false;
-  // In a later task, so that the edit is drawn first. If this attempt fails, the loop makes the next ones.
-  setTimeout(() => syncNow().catch(() => loop?.wake()));
+  // If this attempt fails, the loop makes the next ones.
+  setTimeout(() => syncNow().catch(() => loop?.wake()), SEND_AFTER_MS);
   return stored;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Tone } from './tones';
 import type { TouchableProps } from './touchable';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
 import { Pop } from './pop';
@@ -25,12 +25,13 @@ export function CheckCircle({ label, checked, tone = 'muted', shape = 'circle', 
     </View>
   );
   const press = (): void => {
-    setPressed(true);
     onPress();
+    // The tick is drawn first, and its spring starts a frame later.
+    startTransition(() => setPressed(true));
   };
   return (
     <Touchable role="checkbox" aria-label={label} aria-checked={checked} className={`min-h-11 items-center justify-center rounded-2xl ${className}`} onPress={press} {...props}>
-      {checked && pressed ? <Pop>{mark}</Pop> : mark}
+      {checked && pressed ? <Pop from={1.25}>{mark}</Pop> : mark}
       {children}
     </Touchable>
   );

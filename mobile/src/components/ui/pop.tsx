@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useEffect } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-/** Springs its child to full size as it appears. Reanimated skips the spring under reduced motion. */
-export function Pop({ children, from = 0.75 }: { children: ReactNode; from?: number }): ReactNode {
+/** Springs its child from the scale `from` to its own size. Reanimated skips the spring under reduced motion. */
+export function Pop({ children, from }: { children: ReactNode; from: number }): ReactNode {
   const scale = useSharedValue(from);
   useEffect(() => scale.set(withSpring(1, { duration: 220, dampingRatio: 0.5 })), [scale]);
   const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { MessageComponentProps, MessageOptions } from 'react-native-flash-message';
 import type { Action } from './banner';
-import { useEffect, useRef } from 'react';
+import { startTransition, useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,8 @@ let latest: { toast: Toast; at: number } | undefined;
 
 function show(toast: Toast): void {
   latest = { toast, at: Date.now() };
-  hosts.at(-1)?.showMessage(toast);
+  // After whatever it reports on has been drawn.
+  startTransition(() => hosts.at(-1)?.showMessage(toast));
 }
 
 export function showToast(message: string, action?: Action): void {
@@ -41,15 +42,15 @@ function ToastCard({ message }: MessageComponentProps): ReactNode {
     action?.onPress();
   };
   return (
-    <View role="status" className="min-h-14 w-full max-w-md flex-row items-center gap-3 self-center rounded-2xl border border-hairline bg-raised px-4 shadow-lg">
+    <View role="status" className="min-h-14 w-full max-w-md flex-row items-center gap-3 self-center rounded-2xl border border-outline bg-raised px-4 shadow-lg">
       {type === 'danger' && <Icon name="alert-circle" tone="danger" />}
-      <Text variant="detail" numberOfLines={4} className="flex-1 py-2">{text}</Text>
+      <Text variant="detail" numberOfLines={4} className="my-2 flex-1">{text}</Text>
       {action && <Button shape="link" label={action.label} onPress={act} />}
     </View>
   );
 }
 
-/** On a screen it sits beside the floating button; over a sheet it goes to the top, clear of the keyboard. */
+/** On a screen it sits beside the floating button; over a sheet it goes under the title's row, clear of the keyboard. */
 export function ToastHost({ over }: { over: 'screen' | 'sheet' }): ReactNode {
   const ref = useRef<FlashMessage>(null);
   const insets = useSafeAreaInsets();
@@ -66,6 +67,6 @@ export function ToastHost({ over }: { over: 'screen' | 'sheet' }): ReactNode {
         show(latest.toast);
     };
   }, []);
-  const position = over === 'sheet' ? { top: insets.top + 12, left: 20, right: 20 } : { bottom: insets.bottom + 76, left: 20, right: 88 };
+  const position = over === 'sheet' ? { top: insets.top + 100, left: 20, right: 20 } : { bottom: insets.bottom + 76, left: 20, right: 88 };
   return <FlashMessage ref={ref} position={position} duration={DURATION_MS} animated={false} canRegisterAsDefault={false} MessageComponent={ToastCard} />;
 }

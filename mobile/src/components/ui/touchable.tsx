@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 import { Platform, Pressable } from 'react-native';
+import { isStrayTap } from './stray-tap';
 
 export type TouchableProps = Omit<PressableProps, 'onPress' | 'children'> & {
   onPress: () => void;
@@ -24,5 +25,5 @@ function spaceBarProps({ role, onPress }: TouchableProps): object | undefined {
 /** Everything that can be pressed is built on this, so it has a role and shows the press. */
 export function Touchable(props: TouchableProps): ReactNode {
   const feedback = props.disabled ? 'opacity-40' : 'active:opacity-60 web:not-active:hover:opacity-85';
-  return <Pressable role="button" {...spaceBarProps(props)} {...props} onPress={() => props.onPress()} className={`${feedback} ${props.className ?? ''}`} />;
+  return <Pressable role="button" {...spaceBarProps(props)} {...props} onPress={event => isStrayTap(event) || props.onPress()} className={`${feedback} ${props.className ?? ''}`} />;
 }

@@ -1,7 +1,6 @@
 import type { Task } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
-import { SORT_STEP, sortIndexAt } from '@pora/core/model/defaults';
-import { editTask } from '@pora/core/tasks/edit';
+import { addTitles } from '@pora/core/tasks/edit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
@@ -17,9 +16,7 @@ function StepsSheet({ task, steps, onClose }: { task: Task; steps: string[]; onC
   const { t } = useTranslation();
   const [ticked, setTicked] = useState(steps);
   function add(): void {
-    const first = sortIndexAt(new Date().toISOString());
-    const edits = steps.filter(step => ticked.includes(step)).flatMap((title, index) =>
-      editTask(newId(), { title, parentId: task.id, categoryId: task.categoryId, sortIndex: first + index * SORT_STEP }));
+    const edits = addTitles(steps.filter(step => ticked.includes(step)), { parentId: task.id, categoryId: task.categoryId }, { now: new Date(), newId });
     if (saveWithUndo(edits, t('ai.stepsAdded', { count: edits.length })))
       onClose();
   }

@@ -45,7 +45,7 @@ function HabitDetail({ habit }: { habit: Habit }): ReactNode {
   const { current, best } = streaksOf(planner, habit, today);
   const change = (fields: FieldsOf<'habit'>, message: string): void => void saveWithUndo([{ entity: 'habit', id, fields }], message);
   return (
-    <Screen nested title={habit.name} subtitle={scheduleText(habit)} actions={<IconButton icon="create-outline" label={t('habits.edit')} onPress={() => setEditing(true)} />}>
+    <Screen nested parent="/habits" title={habit.name} subtitle={scheduleText(habit)} actions={<IconButton icon="create-outline" label={t('habits.edit')} onPress={() => setEditing(true)} />}>
       <ScreenScroll>
         <Figures figures={[
           { label: t('habits.currentStreak'), value: current, tone: 'warn' },

@@ -2,7 +2,7 @@ import type { Status, Task } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
 import { reorder } from '@pora/core/lists/reorder';
 import { STATUSES } from '@pora/core/model/records';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,12 +22,14 @@ import { currentPlanner } from '@/store/planner-store';
 
 const COLUMN_PADDING = { paddingHorizontal: 8, paddingBottom: 72 };
 const GAP = 12;
+/** Long enough to drop on the strip of the next column without the board moving on. */
+const PAGE_AFTER_MS = 800;
 
 const BoardCard = taskItem(task => (
   <Touchable className="min-h-13 flex-row items-center gap-2 rounded-xl border border-hairline bg-raised px-3 py-2.5" onPress={() => openTask(task.id)}>
     <View className="flex-1">
       <TaskTitle task={task} />
-      <TaskFacts task={task} known="list" />
+      <TaskFacts task={task} known="column" />
     </View>
     <PriorityFlag task={task} />
   </Touchable>
@@ -53,7 +55,7 @@ function Column(column: ColumnProps): ReactNode {
       </View>
       <SectionedList
         look="cards"
-        sections={[{ key: status, items: tasks, onDrop: (id, gap) => dropInto(column, id, gap) }]}
+        sections={[{ key: status, items: tasks, dropLabel: name, onDrop: (id, gap) => dropInto(column, id, gap) }]}
         Item={BoardCard}
         padding={COLUMN_PADDING}
         empty={<Text variant="detail" tone="muted" className="m-1 rounded-xl border border-dashed border-outline p-5 text-center">{t('board.empty')}</Text>}
@@ -76,12 +78,15 @@ function ColumnChip({ inView, onPress, ...column }: ColumnProps & { inView: bool
 function ScrollingBoard({ columns }: { columns: ColumnProps[] }): ReactNode {
   const width = Math.min(320, useWindowDimensions().width - 96);
   const scroller = useScroller('x');
-  const zone = useDropZone({ scroll: scroller.scroll });
   const [inView, setInView] = useState(0);
+  const showColumn = (index: number): void => scroller.scrollTo(index * (width + GAP), true);
+  const zone = useDropZone({ scroll: { axis: 'x', everyMs: PAGE_AFTER_MS, by: distance => showColumn(inView + Math.sign(distance)) } });
+  // The first frame draws only the column that is in view.
+  const drawn = useDeferredValue(columns.length, 1);
   return (
     <>
       <ChipStrip>
-        {columns.map((column, index) => <ColumnChip key={column.status} {...column} inView={index === inView} onPress={() => scroller.scrollTo(index * (width + GAP), true)} />)}
+        {columns.map((column, index) => <ColumnChip key={column.status} {...column} inView={index === inView} onPress={() => showColumn(index)} />)}
       </ChipStrip>
       <View ref={zone} collapsable={false} className="mt-1 flex-1">
         <ScrollView
@@ -93,7 +98,7 @@ function ScrollingBoard({ columns }: { columns: ColumnProps[] }): ReactNode {
             setInView(Math.round(scroller.offset() / (width + GAP)));
           }}
         >
-          {columns.map(column => <View key={column.status} style={{ width }}><Column {...column} /></View>)}
+          {columns.slice(0, drawn).map(column => <View key={column.status} style={{ width }}><Column {...column} /></View>)}
         </ScrollView>
       </View>
     </>

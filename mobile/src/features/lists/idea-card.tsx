@@ -6,6 +6,7 @@ import { TONES } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
 import { openTask } from '@/features/tasks/task-actions';
 import { TaskFacts } from '@/features/tasks/task-facts';
+import { TaskTitle } from '@/features/tasks/task-row';
 import { usePlanner } from '@/store/planner-store';
 import { listTone } from './list-look';
 
@@ -13,7 +14,7 @@ export function IdeaCard({ task }: { task: Task }): ReactNode {
   const tone = usePlanner(planner => listTone(categoryOf(planner, task)));
   return (
     <Touchable className={`min-h-28 grow gap-1 rounded-2xl p-3.5 ${TONES[tone].soft}`} onPress={() => openTask(task.id)}>
-      <Text variant="strong" numberOfLines={5}>{task.title}</Text>
+      <TaskTitle task={task} />
       {task.notes !== '' && <Text variant="detail" tone="muted" numberOfLines={4}>{task.notes}</Text>}
       <TaskFacts task={task} known="list" />
     </Touchable>

@@ -52,18 +52,18 @@ function IconPicker({ look, onChange }: PickerProps): ReactNode {
   );
 }
 
-/** Makes a list, or changes `list`. */
-export function ListEditor({ list, onClose }: { list?: Category; onClose: () => void }): ReactNode {
+/** Makes a list of `kind`, or changes `list`. */
+export function ListEditor({ list, kind = 'tasks', onClose }: { list?: Category; kind?: Category['kind']; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const lists = usePlanner(liveCategories);
   const siblings = lists.filter(other => other.kind === list?.kind && !other.isInbox);
-  const fresh: Look = { kind: 'tasks', icon: null, color: COLOUR_NAMES[lists.length % COLOUR_NAMES.length] ?? 'violet' };
+  const fresh: Look = { kind, icon: null, color: COLOUR_NAMES[lists.length % COLOUR_NAMES.length] ?? 'violet' };
   return (
     <NamedRecordSheet entity="category" record={list} defaults={fresh} label={t(list ? 'lists.edit' : 'lists.new')} nameLimit={LIMITS.categoryName} onClose={onClose}>
       {(look, change) => (
         <>
           <SectionLabel title={t('lists.kindLabel')} />
-          <Segmented label={t('lists.kindLabel')} options={CATEGORY_KINDS.map(value => ({ value, label: t(`lists.kind.${value}`) }))} value={look.kind} onChange={kind => change({ kind })} />
+          <Segmented label={t('lists.kindLabel')} options={CATEGORY_KINDS.map(value => ({ value, label: t(`lists.kind.${value}`) }))} value={look.kind} onChange={next => change({ kind: next })} />
           <SectionLabel title={t('lists.colour')} />
           <ColourPicker look={look} onChange={change} />
           <SectionLabel title={t('lists.icon')} />

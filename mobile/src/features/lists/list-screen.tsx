@@ -68,7 +68,7 @@ function ListContent({ list }: { list: Category }): ReactNode {
     <Segmented label={t('lists.view')} options={CATEGORY_VIEWS.map(value => ({ value, label: t(`lists.views.${value}`) }))} value={view} onChange={next => save([{ entity: 'category', id, fields: { view: next } }])} />
   );
   return (
-    <Screen nested fullWidth={isBoard} title={listName(list)} switcher={switcher} actions={!list.isInbox && <IconButton icon="create-outline" label={t('lists.edit')} onPress={() => setEditing(true)} />}>
+    <Screen nested parent="/lists" fullWidth={isBoard} title={listName(list)} switcher={switcher} actions={!list.isInbox && <IconButton icon="create-outline" label={t('lists.edit')} onPress={() => setEditing(true)} />}>
       {kind === 'checklist' && <View className="px-5 pb-3"><Card><AddItemField label={t('lists.addItem')} fields={{ categoryId: id }} /></Card></View>}
       <DragArea>{isBoard ? <Board tasks={tasks} /> : <Content list={list} tasks={tasks} />}</DragArea>
       <AddButton nested categoryId={id} />

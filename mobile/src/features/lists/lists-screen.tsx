@@ -1,3 +1,4 @@
+import type { CategoryKind } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
 import type { Section } from '@/components/ui/sectioned-list';
 import { liveCategories, tasksByCategory } from '@pora/core/lists/categories';
@@ -8,7 +9,7 @@ import { isOpen, presentTasks } from '@pora/core/tasks/queries';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Chip, ChipWrap } from '@/components/ui/chip';
 import { DragArea } from '@/components/ui/drag/drag-area';
 import { Row, RowGroup, SectionLabel } from '@/components/ui/rows';
@@ -62,27 +63,33 @@ function TagsAndTrash(): ReactNode {
 export function ListsScreen(): ReactNode {
   const { t } = useTranslation();
   const planner = useListedPlanner();
-  const [creating, setCreating] = useState(false);
+  const [creating, setCreating] = useState<CategoryKind>();
   const open = presentTasks(planner).filter(task => task.parentId === null && isOpen(task)).length;
 
   const sections = CATEGORY_KINDS.map((kind): Section => {
     const items = liveCategories(planner).filter(list => list.kind === kind);
     // The Inbox stays on top.
     const movable = items.filter(list => !list.isInbox);
-    return { key: kind, title: t(`lists.kinds.${kind}`), items, onDrop: (id, gap) => reorderAmong(movable)(id, Math.max(0, gap - (items.length - movable.length))) };
+    return {
+      key: kind,
+      title: t(`lists.kinds.${kind}`),
+      action: items.length === 0 && <Button shape="smallLink" icon="add" label={t('lists.startOne')} aria-label={`${t('lists.startOne')}: ${t(`lists.kinds.${kind}`)}`} onPress={() => setCreating(kind)} />,
+      items,
+      onDrop: (id, gap) => reorderAmong(movable)(id, Math.max(0, gap - (items.length - movable.length))),
+    };
   });
 
   return (
     <Screen
       title={t('lists.title')}
       subtitle={t('lists.openTasks', { count: open })}
-      actions={[<HeaderLink key="search" to="search" />, <IconButton key="new" icon="add" label={t('lists.new')} onPress={() => setCreating(true)} />]}
+      actions={[<HeaderLink key="search" to="search" />, <IconButton key="new" icon="add" label={t('lists.new')} onPress={() => setCreating('tasks')} />]}
     >
       <DragArea>
         <SectionedList sections={sections} Item={ListRow} padding={LIST_PADDING} footer={<TagsAndTrash />} />
       </DragArea>
       <AddButton />
-      {creating && <ListEditor onClose={() => setCreating(false)} />}
+      {creating && <ListEditor kind={creating} onClose={() => setCreating(undefined)} />}
     </Screen>
   );
 }

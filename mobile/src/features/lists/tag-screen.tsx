@@ -31,7 +31,7 @@ export function TagScreen(): ReactNode {
     </EmptyState>
   );
   return (
-    <Screen nested title={`#${tag.name}`} subtitle={t('lists.openTasks', { count: open.length })}>
+    <Screen nested parent="/lists" title={`#${tag.name}`} subtitle={t('lists.openTasks', { count: open.length })}>
       <SectionedList sections={[{ key: 'open', items: open }, done]} Item={FullTaskItem} padding={LIST_PADDING} empty={empty} />
       <AddButton nested tag={tag.name} />
     </Screen>

@@ -14,16 +14,19 @@ import { SectionedList } from '@/components/ui/sectioned-list';
 import { save, saveWithUndo } from '@/features/shell/save';
 import { LIST_PADDING, Screen } from '@/features/shell/screen';
 import { taskItem } from '@/features/tasks/task-row';
-import { useListedPlanner } from '@/store/listed-planner';
+import { lingerLists, useListedPlanner } from '@/store/listed-planner';
 import { currentPlanner, serverNow } from '@/store/planner-store';
 import { listName } from './list-look';
 
 function TrashedRow({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
-  const restore = (): void => void saveWithUndo(restoreTask(task.id), t('trash.restored', { name: listName(categoryOf(currentPlanner(), task)) }));
+  const restore = (): void => {
+    lingerLists();
+    saveWithUndo(restoreTask(task.id), t('trash.restored', { name: listName(categoryOf(currentPlanner(), task)) }));
+  };
   return (
     <InfoRow icon="trash-outline" tone="muted" label={task.title} detail={t('trash.daysLeft', { count: daysLeftInTrash(task, serverNow()) })}>
-      <Button shape="smallLink" label={t('trash.restore')} aria-label={`${t('trash.restore')}: ${task.title}`} onPress={restore} />
+      <Button shape="smallLink" label={t('trash.restore')} aria-label={`${t('trash.restore')}: ${task.title}`} disabled={task.deletedAt === null} onPress={restore} />
     </InfoRow>
   );
 }
@@ -39,7 +42,7 @@ export function TrashScreen(): ReactNode {
     setAsking(false);
   };
   return (
-    <Screen nested title={t('trash.title')} actions={tasks.length > 0 && <Button shape="link" tone="danger" label={t('trash.emptyIt')} onPress={() => setAsking(true)} />}>
+    <Screen nested parent="/lists" title={t('trash.title')} actions={tasks.length > 0 && <Button shape="link" tone="danger" label={t('trash.emptyIt')} onPress={() => setAsking(true)} />}>
       <SectionedList
         sections={[{ key: 'trash', items: tasks }]}
         Item={TrashedItem}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { PickerProps } from '@/components/ui/choice-sheet';
 import { ALL_DAY_TIME } from '@pora/core/reminders/timing';
 import { minutesOf, plusDays, timeFrom, weekStart } from '@pora/core/time/days';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -21,7 +22,12 @@ export function DeadlineSheet({ value: { dueDate, dueTime }, onChange, onClose }
   const now = useClock();
   const day = dueDate ?? now.day;
   const nextHour = timeFrom(Math.min(Math.floor(minutesOf(now.time) / 60 + 1) * 60, 24 * 60 - 1));
-  const time = dueTime ?? (day === now.day ? nextHour : ALL_DAY_TIME);
+  const [whileAllDay, setWhileAllDay] = useState(dueTime);
+  const time = dueTime ?? whileAllDay ?? (day === now.day ? nextHour : ALL_DAY_TIME);
+  const setAllDay = (allDay: boolean): void => {
+    setWhileAllDay(time);
+    onChange({ dueDate: day, dueTime: allDay ? null : time });
+  };
   const finishWith = (picked: Day | null) => (): void => {
     onChange({ dueDate: picked, dueTime: picked && dueTime });
     onClose();
@@ -37,7 +43,7 @@ export function DeadlineSheet({ value: { dueDate, dueTime }, onChange, onClose }
         </ChipWrap>
         <DayPicker value={dueDate} onChange={picked => onChange({ dueDate: picked, dueTime })} />
         <RowGroup>
-          <SwitchRow icon="sunny-outline" tone="warn" label={t('dates.allDay')} on={dueTime === null} onChange={allDay => onChange({ dueDate: day, dueTime: allDay ? null : time })} />
+          <SwitchRow icon="sunny-outline" tone="warn" label={t('dates.allDay')} on={dueTime === null} onChange={setAllDay} />
           <SheetRow icon="time-outline" label={t('time.title')} value={dueTime === null ? t('time.none') : formatTime(dueTime)}>
             {close => <TimeSheet label={t('time.title')} value={dueTime} suggested={time} onChange={picked => onChange({ dueDate: day, dueTime: picked })} onClose={close} />}
           </SheetRow>

@@ -8,6 +8,7 @@ import { TextField } from '@/components/ui/text-field';
 import { save } from '@/features/shell/save';
 import { newId } from '@/lib/device';
 import { lengthError } from '@/lib/length-error';
+import { useOnLeave } from '@/lib/use-on-leave';
 
 type Props<Fields> = {
   entity: 'category' | 'habit';
@@ -49,6 +50,8 @@ export function NamedRecordSheet<Fields extends object>({ entity, record, defaul
     else
       setAsking(true);
   }
+
+  useOnLeave(() => record && store());
 
   const finish = (): void => void (store() && onClose());
   return (

@@ -26,7 +26,7 @@ import { PRIORITY_TONES } from '@/features/tasks/task-text';
 import { deadlineText } from '@/lib/date-text';
 import { newId } from '@/lib/device';
 import { lengthError } from '@/lib/length-error';
-import { useOnUnmount } from '@/lib/use-on-unmount';
+import { useOnLeave } from '@/lib/use-on-leave';
 import { useToday } from '@/store/clock';
 import { currentPlanner, usePlanner } from '@/store/planner-store';
 import { DraftChips, TagSuggestions } from './draft-chips';
@@ -91,11 +91,12 @@ function QuickAddForm({ preset }: { preset: Preset }): ReactNode {
       </ScrollView>
       <View className="px-5">
         {error !== undefined && <Footnote tone="danger">{error}</Footnote>}
+        {task.title === '' && text.trim() !== '' && <Footnote>{t('quickAdd.needsTitle')}</Footnote>}
         {held !== undefined && <Banner tone="info" icon="moon-outline" text={held} actions={[{ label: t('reminders.sendAnyway'), onPress: () => pick({ ignoreQuietHours: true }) }]} />}
         {voice.state === 'denied' && <MicrophoneDenied />}
         {voice.state === 'recording' || voice.state === 'transcribing' ? <VoiceBar voice={voice} /> : (
-          <View className="flex-row items-center gap-2">
-            <View className="flex-1 flex-row">
+          <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+            <View className="min-w-24 flex-1 flex-row">
               <Chip icon={`${listIcon(list)}-outline`} trailingIcon="chevron-down" label={listName(list)} aria-label={`${t('task.list')}, ${listName(list)}`} onPress={() => setPickingList(true)} />
             </View>
             <MicrophoneButton voice={voice} />
@@ -113,7 +114,7 @@ export function QuickAddHost(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const preset = useQuickAdd(state => state.open);
-  useOnUnmount(closeQuickAdd);
+  useOnLeave(closeQuickAdd);
   return preset && (
     <Overlay label={t('quickAdd.title')} onClose={closeQuickAdd}>
       <View pointerEvents="box-none" className="flex-1 items-center justify-end wide:justify-start" style={{ paddingTop: insets.top + 24 }}>

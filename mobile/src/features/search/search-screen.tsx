@@ -1,13 +1,15 @@
-import type { Priority, Status } from '@pora/core/model/records';
+import type { Priority, Status, Task } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
 import { PRIORITIES, STATUSES } from '@pora/core/model/records';
 import { searchIndex, searchTasks } from '@pora/core/search/search-tasks';
-import { useEffect, useState } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { ChipStrip, ToggleChip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
+import { SectionLabel } from '@/components/ui/rows';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { TextField } from '@/components/ui/text-field';
 import { LIST_PADDING, Screen } from '@/features/shell/screen';
@@ -19,19 +21,32 @@ type Filters = { statuses: Status[]; priorities: Priority[] };
 
 /** After the screen has been drawn, and before anyone can type. */
 const INDEX_AFTER_MS = 80;
+/** The text goes into the address, for a reload to find, once typing pauses. */
+const ADDRESS_AFTER_MS = 500;
+
+const Results = memo(({ found, subject }: { found: Task[]; subject: string }): ReactNode =>
+  <SectionedList sections={[{ key: 'found', items: found }]} subject={subject} Item={FullTaskItem} padding={LIST_PADDING} />);
 
 /** The filters come as children, so that typing does not redraw them. */
 function SearchBox({ filters, children }: { filters: Filters; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const planner = useListedPlanner();
-  const [text, setText] = useState('');
+  const navigation = useNavigation<{ setParams: (params: { q: string }) => void }>();
+  const { q = '' } = useLocalSearchParams<{ q?: string }>();
+  const [text, setText] = useState(String(q));
+  useEffect(() => {
+    const timer = setTimeout(() => text === q || navigation.setParams({ q: text }), ADDRESS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, q, text]);
   useEffect(() => {
     const timer = setTimeout(searchIndex, INDEX_AFTER_MS, planner);
     return () => clearTimeout(timer);
   }, [planner]);
 
   const isAsked = text.trim() !== '' || filters.statuses.length + filters.priorities.length > 0;
-  const found = isAsked ? searchTasks(planner, { text, ...filters }) : [];
+  const answer = useMemo(() => ({ found: isAsked ? searchTasks(planner, { text, ...filters }) : [], subject: JSON.stringify([text, filters]) }), [isAsked, planner, text, filters]);
+  // The count follows each key at once. The rows come next, and the next key interrupts them.
+  const listed = useDeferredValue(answer);
   return (
     <>
       <View className="px-5 pb-1">
@@ -40,13 +55,10 @@ function SearchBox({ filters, children }: { filters: Filters; children: ReactNod
         </TextField>
       </View>
       {children}
-      <SectionedList
-        sections={[{ key: 'found', title: t('search.found', { count: found.length }), items: found }]}
-        subject={JSON.stringify([text, filters])}
-        Item={FullTaskItem}
-        padding={LIST_PADDING}
-        empty={<EmptyState icon="search" tone={isAsked ? 'muted' : 'action'} title={t(isAsked ? 'search.nothing' : 'search.prompt')} hint={isAsked ? t('search.nothingHint') : undefined} />}
-      />
+      {answer.found.length > 0
+        ? <View aria-live="polite" className="px-5"><SectionLabel title={t('search.found', { count: answer.found.length })} /></View>
+        : <EmptyState icon="search" tone={isAsked ? 'muted' : 'action'} title={t(isAsked ? 'search.nothing' : 'search.prompt')} hint={isAsked ? t('search.nothingHint') : undefined} />}
+      <Results {...answer.found.length > 0 ? listed : answer} />
     </>
   );
 }

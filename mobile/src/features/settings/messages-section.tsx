@@ -1,6 +1,8 @@
+import type { QuietHours } from '@pora/core/reminders/quiet-hours';
 import type { ReactNode } from 'react';
 import { DEFAULT_SETTINGS } from '@pora/core/model/defaults';
 import { settingsOf } from '@pora/core/model/planner';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionalTimeRow } from '@/components/ui/optional-time-row';
 import { Footnote, RowGroup, SwitchRow } from '@/components/ui/rows';
@@ -20,12 +22,17 @@ const DIGESTS = [
 function QuietHoursSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const settings = usePlanner(settingsOf);
-  const { quietStart, quietEnd } = DEFAULT_SETTINGS;
   const on = settings.quietStart !== settings.quietEnd;
+  const [whileOff, setWhileOff] = useState<QuietHours>(DEFAULT_SETTINGS);
+  const turn = (next: boolean): void => {
+    if (!next)
+      setWhileOff(settings);
+    saveSettings(next ? { quietStart: whileOff.quietStart, quietEnd: whileOff.quietEnd } : { quietEnd: settings.quietStart });
+  };
   return (
     <Sheet label={t('settings.quietHours')} onClose={onClose}>
       <RowGroup>
-        <SwitchRow icon="moon-outline" tone="info" label={t('settings.holdMessages')} on={on} onChange={next => saveSettings({ quietStart, quietEnd: next ? quietEnd : quietStart })} />
+        <SwitchRow icon="moon-outline" tone="info" label={t('settings.holdMessages')} on={on} onChange={turn} />
         {on && (['quietStart', 'quietEnd'] as const).map(field => (
           <SheetRow key={field} icon={field === 'quietStart' ? 'bed-outline' : 'alarm-outline'} label={t(`settings.${field}`)} value={formatTime(settings[field])}>
             {close => <TimeSheet label={t(`settings.${field}`)} value={settings[field]} onChange={time => saveSettings({ [field]: time })} onClose={close} />}

@@ -30,7 +30,7 @@ export function TabBar({ current }: { current: string | undefined }): ReactNode 
         return (
           <Touchable key={name} role="tab" aria-selected={selected} aria-label={t(`${name}.title`)} className="h-15 min-w-12 grow items-center justify-center gap-1" onPress={() => router.navigate(path)}>
             <Icon name={selected ? icon : `${icon}-outline`} tone={tone} size={23} />
-            <Text variant="tiny" tone={tone} numberOfLines={1} className="min-w-12 text-center">{t(`${name}.title`)}</Text>
+            <Text variant="tiny" tone={tone} numberOfLines={1}>{t(`${name}.title`)}</Text>
           </Touchable>
         );
       })}
@@ -54,7 +54,7 @@ function RailItem({ label, icon, tone, shortcut, onPress }: RailItemProps): Reac
 export function SideRail(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const here = usePathname().replace(/^\/(?:list\/.*|tag\/.*|trash)$/, '/lists').replace(/^\/settings\/.*/, '/settings');
+  const here = usePathname().replace(/^\/(?:list\/.*|tag\/.*|trash)$/, '/lists').replace(/^\/habit\/.*/, '/habits').replace(/^\/settings\/.*/, '/settings');
   const toneAt = (path: string): RailItemProps['tone'] => here === path ? 'action' : 'muted';
   const openTab = (path: string): void => router.canDismiss() ? router.dismissTo(path) : router.navigate(path);
   return (

@@ -26,6 +26,8 @@ type Props = {
   subtitle?: string;
   /** A screen under a tab has a Back button and a smaller title. */
   nested?: boolean;
+  /** The tab that Back leads to, also after a reload. Without it Back retraces the user's steps. */
+  parent?: '/lists' | '/habits';
   /** Uses all of a wide window rather than a column. */
   fullWidth?: boolean;
   /** A control that drops below the title, with the actions, where they do not fit beside it. */
@@ -34,15 +36,16 @@ type Props = {
   children: ReactNode;
 };
 
-export function Screen({ title, subtitle, nested = false, fullWidth = false, switcher, actions, children }: Props): ReactNode {
+export function Screen({ title, subtitle, nested = false, parent, fullWidth = false, switcher, actions, children }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <AboveKeyboard>
       <View role="main" className={`w-full flex-1 self-center bg-page ${fullWidth ? '' : 'max-w-3xl'}`} style={{ paddingTop: insets.top }}>
-        <View className={`flex-row items-center gap-2 px-5 pt-4 pb-3 wide:pt-7 ${switcher ? 'flex-wrap' : ''}`}>
+        <SyncStatus />
+        <View className={`flex-row items-center gap-2 px-5 pt-4.5 pb-3 wide:pt-7 ${switcher ? 'flex-wrap' : ''}`}>
           <View className="shrink grow-1000 flex-row items-center gap-3">
-            {nested && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
+            {nested && <IconButton icon="chevron-back" label={t('common.back')} onPress={() => parent ? router.dismissTo(parent) : goBack()} />}
             <View className="shrink">
               <Text role="heading" aria-level={1} variant={nested ? 'heading' : 'title'} numberOfLines={2}>{title}</Text>
               {subtitle !== undefined && <Text variant="detail" tone="muted">{subtitle}</Text>}
@@ -53,7 +56,6 @@ export function Screen({ title, subtitle, nested = false, fullWidth = false, swi
             {actions}
           </View>
         </View>
-        <SyncStatus />
         {children}
       </View>
     </AboveKeyboard>

@@ -20,7 +20,7 @@ function useSlowSync(): boolean {
   return slow;
 }
 
-/** Says nothing while all is well. */
+/** Says nothing while all is well, and takes no room, so that rows do not move under a finger. */
 export function SyncStatus(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
@@ -31,9 +31,9 @@ export function SyncStatus(): ReactNode {
     return null;
   const state = cutOff ? t(online ? 'sync.unreachable' : 'sync.offline') : t('sync.syncing');
   return (
-    <View className="-mt-1 flex-row items-center gap-1.5 px-5 pb-3">
-      <Icon name={cutOff ? 'cloud-offline-outline' : 'sync-outline'} tone="muted" size={14} />
-      <Text variant="detail" tone="muted" className="shrink">{unsent > 0 ? `${state} · ${t('sync.unsent', { count: unsent })}` : state}</Text>
+    <View className="-mb-4 h-4 flex-row items-center justify-center gap-1 px-5 pt-0.5 wide:translate-y-2">
+      <Icon name={cutOff ? 'cloud-offline-outline' : 'sync-outline'} tone="muted" size={12} />
+      <Text variant="tiny" numberOfLines={1} tone="muted" className="shrink">{unsent > 0 ? `${state} · ${t('sync.unsent', { count: unsent })}` : state}</Text>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { device, deviceDateOrder, deviceTimeZone } from '@/lib/device';
 import { errorText } from '@/lib/error-text';
 import { currentLanguage } from '@/lib/i18n';
 import { beginSession } from '@/lib/session';
+import { values } from '@/lib/storage/values';
 
 const POLL_MS = 2000;
 
@@ -27,9 +28,15 @@ async function requestCode(email: string | undefined): Promise<LoginCodeReply> {
 }
 
 export function useSignIn(): SignIn {
-  const [login, setLogin] = useState<LoginCodeReply>();
+  const [login, showLogin] = useState(() => values.get('login'));
   const [failure, setFailure] = useState<unknown>();
   const request = useMutation({ mutationFn: requestCode, onMutate: () => setFailure(undefined), onSuccess: reply => setLogin(reply), onError: error => setFailure(error) });
+
+  /** Stored too, since a phone may close the app while Telegram is in front. */
+  function setLogin(next: LoginCodeReply | undefined): void {
+    values.set('login', next);
+    showLogin(next);
+  }
 
   async function poll({ code, secret }: LoginCodeReply): Promise<null> {
     try {

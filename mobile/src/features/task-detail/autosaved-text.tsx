@@ -8,7 +8,9 @@ import { AppState, Keyboard } from 'react-native';
 import { GrowingInput } from '@/components/ui/growing-input';
 import { Footnote } from '@/components/ui/rows';
 import { save } from '@/features/shell/save';
-import { useLimitedText } from '@/lib/use-limited-text';
+import { lengthError } from '@/lib/length-error';
+import { useCheckedText } from '@/lib/use-checked-text';
+import { useOnLeave } from '@/lib/use-on-leave';
 
 const PAUSE_MS = 500;
 
@@ -17,13 +19,26 @@ export function AutosavedText({ task, field }: { task: Task; field: 'title' | 'n
   const { t } = useTranslation();
   const stored = task[field];
   const isTitle = field === 'title';
-  const { text, setText, error } = useLimitedText(stored, LIMITS[field]);
+  const { text, setText, error } = useCheckedText(stored, typed => lengthError(typed, LIMITS[field]));
   const value = isTitle ? text.replace(/\s+/g, ' ').trim() : text;
   const unsaved = useRef(false);
+  const beforeTyping = useRef(stored);
 
   function flush(): void {
     if (unsaved.current && (value !== '' || !isTitle))
       unsaved.current = value !== stored && !save(editTask(task.id, { [field]: value }));
+  }
+
+  /** A title that is left empty goes back to what it was, not to the last letter that a pause happened to save. */
+  function leave(): void {
+    if (!isTitle || value !== '') {
+      beforeTyping.current = value;
+      return flush();
+    }
+    unsaved.current = false;
+    setText(beforeTyping.current);
+    if (beforeTyping.current !== stored)
+      save(editTask(task.id, { title: beforeTyping.current }));
   }
 
   const flushLatest = useEffectEvent(flush);
@@ -33,11 +48,9 @@ export function AutosavedText({ task, field }: { task: Task; field: 'title' | 'n
   }, [text]);
   useEffect(() => {
     const leaving = AppState.addEventListener('change', () => flushLatest());
-    return () => {
-      leaving.remove();
-      flushLatest();
-    };
+    return () => leaving.remove();
   }, []);
+  useOnLeave(leave);
 
   // An edit from another device shows at once, unless it would replace something being typed here.
   const showStored = useEffectEvent(() => !unsaved.current && value !== stored && setText(stored));
@@ -57,7 +70,7 @@ export function AutosavedText({ task, field }: { task: Task; field: 'title' | 'n
         value={text}
         onChangeText={type}
         onSubmit={isTitle ? Keyboard.dismiss : undefined}
-        onBlur={() => isTitle && value === '' ? setText(stored) : flush()}
+        onBlur={leave}
       />
       {error !== undefined && <Footnote tone="danger">{error}</Footnote>}
     </>

@@ -30,7 +30,7 @@ export function TagsSheet({ taskId, onClose }: { taskId: string; onClose: () => 
   }
 
   return (
-    <Sheet label={t('tags.title')} footer={<Button label={t('common.done')} onPress={() => add(typed) && onClose()} />} onClose={onClose}>
+    <Sheet label={t('tags.title')} footer={<Button label={t('common.done')} onPress={() => add(typed) && onClose()} />} onClose={() => (error !== undefined || add(typed)) && onClose()}>
       <View className="gap-3">
         <TextField icon="pricetag-outline" label={t('tags.field')} autoCapitalize="none" autoCorrect={false} blurOnSubmit={false} value={text} error={error} onChangeText={setText} onSubmitEditing={() => add(typed)} />
         <View className="min-h-22">

@@ -1,21 +1,22 @@
 import type { Task } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
+import { trashedTasks } from '@pora/core/lists/trash';
 import { STATUSES } from '@pora/core/model/records';
-import { trashTask } from '@pora/core/tasks/edit';
+import { restoreTask, trashTask } from '@pora/core/tasks/edit';
 import { categoryOf, isPresent } from '@pora/core/tasks/queries';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { listName } from '@/features/lists/list-look';
-import { saveWithUndo } from '@/features/shell/save';
+import { save, saveWithUndo } from '@/features/shell/save';
 import { goBack } from '@/features/shell/screen';
 import { changeStatus } from '@/features/tasks/task-actions';
 import { TaskCheck } from '@/features/tasks/task-row';
@@ -28,11 +29,14 @@ function TaskDetail({ task, onDelete }: { task: Task; onDelete: () => void }): R
   const { t } = useTranslation();
   const list = usePlanner(planner => categoryOf(planner, task));
   const parent = usePlanner(planner => task.parentId === null ? undefined : planner.task.get(task.parentId));
+  const isOverParent = useNavigation().getState()?.routes.at(-2)?.name === 'task/[id]';
+  // The last rows need the whole list sorted, which the sheet's first frame should not wait for.
+  const isSettled = useDeferredValue(true, false);
   const header = (
     <>
       <View className="flex-1 flex-row">
         {parent
-          ? <Chip icon="return-up-back-outline" label={parent.title} onPress={() => router.dismissTo(`/task/${parent.id}`)} />
+          ? <Chip icon="return-up-back-outline" label={parent.title} onPress={() => isOverParent ? goBack() : router.replace(`/task/${parent.id}`)} />
           : <Text variant="label" tone="muted" numberOfLines={1}>{listName(list)}</Text>}
       </View>
       <IconButton icon="trash-outline" label={t('task.delete')} onPress={onDelete} />
@@ -55,7 +59,19 @@ function TaskDetail({ task, onDelete }: { task: Task; onDelete: () => void }): R
       )}
       <TaskFields task={task} list={list} />
       {!parent && <Subtasks task={task} />}
-      <TaskActions task={task} />
+      {isSettled && <TaskActions task={task} />}
+    </Sheet>
+  );
+}
+
+function DeletedTask({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const isInTrash = usePlanner(planner => trashedTasks(planner).some(task => task.id === id));
+  return (
+    <Sheet isRoute label={t('task.details')} onClose={goBack}>
+      <EmptyState icon="trash" tone="muted" title={t('task.gone')}>
+        {isInTrash && <Button shape="pill" tone="action" label={t('trash.restore')} onPress={() => save(restoreTask(id))} />}
+      </EmptyState>
     </Sheet>
   );
 }
@@ -76,5 +92,5 @@ export function TaskSheet(): ReactNode {
   };
   return task
     ? <TaskDetail key={id} task={task} onDelete={remove} />
-    : <Sheet isRoute label={t('task.details')} onClose={goBack}><EmptyState icon="trash" tone="muted" title={t('task.gone')} /></Sheet>;
+    : <DeletedTask id={id} />;
 }

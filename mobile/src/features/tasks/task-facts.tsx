@@ -16,8 +16,8 @@ import { useClock, useToday } from '@/store/clock';
 import { usePlanner } from '@/store/planner-store';
 import { PRIORITY_TONES, shortRepeatText, spanText } from './task-text';
 
-/** What the place where a task is shown already says about it: its list, that it is due today, or its day. */
-export type Known = 'list' | 'today' | 'day' | 'nothing';
+/** What the place where a task is shown already says about it: its list, its list and status, that it is due today, or its day. */
+export type Known = 'list' | 'column' | 'today' | 'day' | 'nothing';
 
 type Fact = { text: string; icon?: IconName; tone?: Tone };
 
@@ -48,12 +48,13 @@ export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactN
   const earliest = task.dueDate === null ? 0 : Math.max(0, ...task.reminderOffsets);
 
   const candidates: (Fact | false | '' | null | undefined)[] = [
+    known !== 'column' && task.status === 'doing' && { icon: 'play-circle-outline', text: i18n.t('status.doing'), tone: 'info' },
     useDeadlineFact(task, known),
     isOpen(task) && task.reminderFailedAt && { icon: 'alert-circle-outline', text: i18n.t('reminders.failedShort'), tone: 'danger' },
     earliest > 0 && { icon: 'notifications-outline', text: spanText(earliest) },
     task.repeatRule && { icon: 'repeat-outline', text: shortRepeatText(task.repeatRule) },
     progress && { icon: 'checkmark-done-outline', text: progress },
-    known !== 'list' && (parentTitle ? { icon: 'return-down-forward-outline', text: parentTitle } : !list.isInbox && { icon: `${listIcon(list)}-outline`, text: listName(list) }),
+    known !== 'list' && known !== 'column' && (parentTitle ? { icon: 'return-down-forward-outline', text: parentTitle } : !list.isInbox && { icon: `${listIcon(list)}-outline`, text: listName(list) }),
     tags && { text: tags, tone: 'done' },
   ];
   const facts = candidates.filter(fact => !!fact);

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { CheckCircle } from '@/components/ui/check-circle';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { i18n } from '@/lib/i18n';
 import { usePlanner } from '@/store/planner-store';
 import { openTask, toggleDone } from './task-actions';
 import { PriorityFlag, TaskFacts } from './task-facts';
@@ -39,7 +38,6 @@ export function TaskRow({ task, known }: { task: Task; known?: Known }): ReactNo
           <TaskTitle task={task} />
           {known && <TaskFacts task={task} known={known} />}
         </View>
-        {known && task.status === 'doing' && <Text variant="tiny" tone="action" className="rounded-md bg-action-soft px-1.5 py-0.5">{i18n.t('status.doing')}</Text>}
         {known && <PriorityFlag task={task} />}
       </Touchable>
     </View>

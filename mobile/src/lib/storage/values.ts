@@ -1,12 +1,18 @@
-import type { Features } from '@pora/core/model/api';
-import type { Language, Theme } from '@pora/core/model/records';
+import type { Features, LoginCodeReply } from '@pora/core/model/api';
+import type { Language, Task, Theme } from '@pora/core/model/records';
 import type { TextRange } from '@pora/core/quick-add';
 import { createMMKV } from 'react-native-mmkv';
 
 export type Session = { userId: string; token: string; issuedAt: number };
 
+export type DraftFields = Pick<Task, 'dueDate' | 'dueTime' | 'priority' | 'categoryId' | 'ignoreQuietHours'> & { tags: string[] };
+/** Quick Add's unsaved line, the parts of it that are to be left as words, and what was picked by hand. */
+export type StoredDraft = { text: string; literal: TextRange[]; picked: Partial<DraftFields> };
+
 type Values = {
   formatVersion: number;
+  /** A sign-in that is waiting to be confirmed. */
+  login: LoginCodeReply;
   session: Session;
   /** Whose changes the outbox holds. It outlives the session, so that they are sent when that user returns. */
   outboxOwner: string;
@@ -14,8 +20,7 @@ type Values = {
   language: Language;
   theme: Theme;
   features: Features;
-  /** Quick Add's unsaved line, and the parts of it that are to be left as words. */
-  draft: { text: string; literal: TextRange[] };
+  draft: StoredDraft;
   calendarMode: 'week' | 'month';
   /** The device zone that the user chose not to switch to. */
   declinedZone: string;
@@ -30,9 +35,12 @@ export const values = {
   },
 
   /** Returns false if the device has no room for the value. */
-  set<Key extends keyof Values>(key: Key, value: Values[Key]): boolean {
+  set<Key extends keyof Values>(key: Key, value: Values[Key] | undefined): boolean {
     try {
-      mmkv.set(key, JSON.stringify(value));
+      if (value === undefined)
+        mmkv.remove(key);
+      else
+        mmkv.set(key, JSON.stringify(value));
       return true;
     }
     catch {

@@ -3,7 +3,7 @@ import type { PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { DragSession } from './drag-session';
 import type { DragScope, Point } from './drag-state';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -22,14 +22,14 @@ function LandingMark(): ReactNode {
   if (!landing)
     return null;
   const { x, y, width, height } = landing.marker;
-  if (width === 0 || height === 0)
-    return <View testID="landing" className="absolute z-10 rounded-full bg-action" style={{ left: x - LINE / 2, top: y - LINE / 2, width: width + LINE, height: height + LINE }} />;
   return (
     <>
-      <View testID="landing" className="absolute rounded-lg border-2 border-dashed border-action" style={{ left: x, top: y, width, height }} />
+      {width === 0 || height === 0
+        ? <View testID="landing" className="absolute rounded-full bg-action" style={{ left: x - LINE / 2, top: y - LINE / 2, width: width + LINE, height: height + LINE }} />
+        : <View testID="landing" className="absolute z-10 rounded-lg border-2 border-dashed border-action" style={{ left: x, top: y, width, height }} />}
       {landing.label !== undefined && (
-        <View className="absolute inset-x-2 z-10 flex-row" style={{ top: Math.max(0, y - 44) }}>
-          <View className="shrink" style={{ width: Math.max(0, x - 48) }} />
+        <View className="absolute inset-x-2 z-10 flex-row" style={{ top: Math.max(0, y - 64) }}>
+          <View className="shrink" style={{ width: Math.max(0, x + width / 2 - 64) }} />
           <View className="rounded-full bg-ink px-3 py-1"><Text variant="detailStrong" tone="inverse">{landing.label}</Text></View>
         </View>
       )}
@@ -39,11 +39,11 @@ function LandingMark(): ReactNode {
 
 function LiftedCard({ corner }: { corner: SharedValue<Point> }): ReactNode {
   const source = useDrag(drag => drag.source);
-  const style = useAnimatedStyle(() => ({ transform: [{ translateX: corner.get().x }, { translateY: corner.get().y }, { rotate: '1.5deg' }] }));
+  const style = useAnimatedStyle(() => ({ transform: [{ translateX: corner.get().x }, { translateY: corner.get().y }, { rotate: '1.5deg' }, { scale: 0.92 }] }));
   return source && (
     <Animated.View style={[{ position: 'absolute', width: source.width }, style]}>
-      <Pop from={0.95}>
-        <View testID="lifted" className="rounded-xl bg-raised opacity-90 shadow-xl outline outline-action" style={{ height: source.height }}>{source.card}</View>
+      <Pop from={1.1}>
+        <View testID="lifted" className="rounded-xl bg-raised opacity-85 shadow-xl outline outline-action" style={{ height: source.height }}>{source.card}</View>
       </Pop>
     </Animated.View>
   );
@@ -60,6 +60,11 @@ export function DragArea({ children }: { children: ReactNode }): ReactNode {
   const corner = useSharedValue<Point>({ x: 0, y: 0 });
   const isDragging = useDrag(drag => drag.scope === scope);
 
+  const finish = useCallback((dropped: boolean) => {
+    session.current?.finish(dropped);
+    session.current = undefined;
+  }, []);
+
   const gesture = useMemo(() => {
     let grabbedAt: Point = { x: 0, y: 0 };
     let origin = grabbedAt;
@@ -74,15 +79,12 @@ export function DragArea({ children }: { children: ReactNode }): ReactNode {
         session.current = scope.touched && startDrag({ scope, source: scope.touched, area: origin, grabbedAt, placeCard: point => corner.set(point) });
       })
       .onUpdate(event => session.current?.moveTo(inWindow(event)))
-      .onEnd((_, dropped) => {
-        session.current?.finish(dropped);
-        session.current = undefined;
-      });
+      .onEnd((_, dropped) => finish(dropped));
     return Gesture.Race(...[Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS), ...mouseGestures(() => scope.touched !== undefined)].map(dragging));
-  }, [scope, corner]);
+  }, [scope, corner, finish]);
 
-  useEffect(() => guardDrags(area.current, () => session.current !== undefined), []);
-  useEffect(() => () => session.current?.finish(false), []);
+  useEffect(() => guardDrags(area.current, () => session.current !== undefined, () => finish(false)), [finish]);
+  useEffect(() => () => finish(false), [finish]);
 
   const forgetTouched = (): boolean => {
     scope.touched = undefined;

@@ -1,11 +1,11 @@
 import type { DragScope, Point, Source } from './drag-state';
 import { tapFeedback } from '@/lib/haptics';
 import { useDrag } from './drag-state';
-import { boundsOf, findLanding, relativeTo, scrollAtEdges, zonesUnder } from './hit-test';
+import { boundsOf, edgeScroller, findLanding, relativeTo, zonesUnder } from './hit-test';
 
 /** A shorter move is a tremor, not a change of direction. */
 const TURN = 12;
-const LONGEST_FRAME_MS = 50;
+const LONGEST_FRAME_MS = 100;
 
 export type DragSession = { moveTo: (pointer: Point) => void; finish: (dropped: boolean) => void };
 
@@ -18,6 +18,7 @@ export function startDrag({ scope, source, area, grabbedAt, placeCard }: Start):
   let pointer = grabbedAt;
   const heading = { x: 0, y: 0 };
   const turnedAt = { ...grabbedAt };
+  const scrollAtEdges = edgeScroller(heading);
   let frame = 0;
   let lastFrameAt: number | undefined;
 
@@ -27,7 +28,7 @@ export function startDrag({ scope, source, area, grabbedAt, placeCard }: Start):
     const found = findLanding(hits, { id: source.id, pointer, card });
     placeCard(relativeTo(card, area));
     useDrag.setState({ landing: found && { ...found, marker: relativeTo(found.marker, area) } });
-    scrollAtEdges(hits, { pointer, heading }, elapsedMs);
+    scrollAtEdges(hits, pointer, elapsedMs);
   }
 
   function onFrame(time: number): void {

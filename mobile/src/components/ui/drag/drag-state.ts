@@ -17,8 +17,8 @@ export type Landing = {
 export type Zone = {
   /** `pointer` and `card` are measured from the zone's corner, as the landing's marker is. */
   locate?: (drag: { id: string; pointer: Point; card: Rect; zone: Rect }) => Landing | undefined;
-  /** Called while the pointer rests near one of the zone's edges. */
-  scroll?: { axis: 'x' | 'y'; by: (distance: number) => void };
+  /** Called while the pointer rests near one of the zone's edges: at each frame, or once `everyMs`. */
+  scroll?: { axis: 'x' | 'y'; everyMs?: number; by: (distance: number) => void };
 };
 
 export type Source = { id: string; view: View; card: ReactNode };

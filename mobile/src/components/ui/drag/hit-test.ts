@@ -37,15 +37,30 @@ export function findLanding(hits: Hit[], { id, pointer, card }: { id: string; po
   return undefined;
 }
 
-/** Only at an edge that the pointer was heading for: one that it starts at or comes in across scrolls nothing. */
-export function scrollAtEdges(hits: Hit[], { pointer, heading }: { pointer: Point; heading: Point }, elapsedMs: number): void {
-  for (const { zone: { scroll }, bounds } of hits) {
-    if (!scroll)
-      continue;
-    const position = relativeTo(pointer, bounds)[scroll.axis];
-    const length = scroll.axis === 'x' ? bounds.width : bounds.height;
-    const depth = Math.max(0, position - (length - EDGE)) - Math.max(0, EDGE - position);
-    if (depth * heading[scroll.axis] > 0)
-      scroll.by(Math.round(depth / EDGE * TOP_SPEED * elapsedMs));
-  }
+/**
+ * Returns the function to call at each frame of one drag. It scrolls only at an edge that the pointer was
+ * heading for: one that the pointer starts at or comes in across scrolls nothing.
+ */
+export function edgeScroller(heading: Point): (hits: Hit[], pointer: Point, elapsedMs: number) => void {
+  let restedMs = 0;
+  return (hits, pointer, elapsedMs) => {
+    for (const { zone: { scroll }, bounds } of hits) {
+      if (!scroll)
+        continue;
+      const position = relativeTo(pointer, bounds)[scroll.axis];
+      const length = scroll.axis === 'x' ? bounds.width : bounds.height;
+      const depth = Math.max(0, position - (length - EDGE)) - Math.max(0, EDGE - position);
+      const isAtEdge = depth * heading[scroll.axis] > 0;
+      if (scroll.everyMs === undefined) {
+        if (isAtEdge)
+          scroll.by(Math.round(depth / EDGE * TOP_SPEED * elapsedMs));
+        continue;
+      }
+      restedMs = isAtEdge ? restedMs + elapsedMs : 0;
+      if (restedMs >= scroll.everyMs) {
+        restedMs = 0;
+        scroll.by(depth);
+      }
+    }
+  };
 }

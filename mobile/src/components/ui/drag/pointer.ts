@@ -6,6 +6,6 @@ export function mouseGestures(_hasSource: () => boolean): PanGesture[] {
   return [];
 }
 
-export function guardDrags(_area: View | null, _isDragging: () => boolean): () => void {
+export function guardDrags(_area: View | null, _isDragging: () => boolean, _cancel: () => void): () => void {
   return () => {};
 }

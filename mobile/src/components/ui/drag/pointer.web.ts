@@ -22,14 +22,16 @@ export function mouseGestures(hasSource: () => boolean): PanGesture[] {
   ];
 }
 
-/** Keeps the browser from also taking a drag for a scroll, and its drop for a click. Returns the function that stops. */
-export function guardDrags(area: View | null, isDragging: () => boolean): () => void {
+/** Keeps the browser from also taking a drag for a scroll, and its drop for a click. Escape cancels it. Returns the function that stops. */
+export function guardDrags(area: View | null, isDragging: () => boolean, cancel: () => void): () => void {
   const element = area as unknown as HTMLElement;
   const listening = new AbortController();
   const options = { capture: true, passive: false, signal: listening.signal };
-  let endedDrag = false;
+  let wasDragged = false;
   element.addEventListener('touchmove', event => isDragging() && event.preventDefault(), options);
-  element.addEventListener('pointerup', () => endedDrag = isDragging(), options);
-  element.addEventListener('click', event => endedDrag && event.detail > 0 && event.stopPropagation(), options);
+  element.addEventListener('pointerdown', () => wasDragged = false, options);
+  element.addEventListener('pointermove', () => wasDragged ||= isDragging(), options);
+  element.addEventListener('click', event => wasDragged && event.detail > 0 && event.stopPropagation(), options);
+  window.addEventListener('keydown', event => event.key === 'Escape' && cancel(), options);
   return () => listening.abort();
 }
