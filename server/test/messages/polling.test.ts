@@ -21,13 +21,15 @@ it('keeps polling after another poller causes a 409', async () => {
   expect((await presentCode(world.newChat())).text).toContain('Pora is a planner');
 });
 
-it('answers one chat while a reply to another hangs', async () => {
+it.each([1, 101])('answers one chat while the replies to %i messages of another hang', async (count) => {
   const slow = await world.signIn();
   const stall = stallMessages(slow);
   world.telegram.intercept = stall.intercept;
-  slow.chat.start();
+  for (let sent = 0; sent < count; sent++)
+    slow.chat.start();
   await until(() => stall.count);
   expect((await presentCode(world.newChat())).text).toContain('Pora is a planner');
+  slow.chat.setBlocked(true, false);
   stall.release();
 });
 
