@@ -127,3 +127,15 @@ it('wakes a waiting device when another one writes', async () => {
   await user.add('task', { title: 'News' });
   expect((await waiting).body).toEqual({ changed: true });
 });
+
+it('moves thousands of tasks out of a deleted list, each with its subtasks', async () => {
+  const user = await world.signIn();
+  const list = await user.add('category', { name: 'Large' });
+  await user.commit(Array.from({ length: 1001 }, () => randomUUID()).flatMap(id => [
+    { entity: 'task', id, fields: { title: 'Task', categoryId: list.id } },
+    { entity: 'task', id: randomUUID(), fields: { title: 'Step', parentId: id } },
+  ]));
+  await user.edit('category', list.id, { deletedAt: world.clock.now() });
+  const planner = await user.pull();
+  expect([...planner.task.values()].filter(task => planner.category.get(task.categoryId).isInbox)).toHaveLength(2002);
+});

@@ -16,7 +16,6 @@ export type Wanted = {
   /** Tasks, each with its parent alone. */
   owners: string[];
   category: string[];
-  tasksInCategories: string[];
   tag: string[];
   tagNames: string[];
   taskTag: string[];
@@ -29,7 +28,7 @@ export type Wanted = {
 };
 
 function nothingWanted(): Wanted {
-  return { task: [], owners: [], category: [], tasksInCategories: [], tag: [], tagNames: [], taskTag: [], tagsOfTasks: [], habit: [], habitCheck: [], checkDays: [] };
+  return { task: [], owners: [], category: [], tag: [], tagNames: [], taskTag: [], tagsOfTasks: [], habit: [], habitCheck: [], checkDays: [] };
 }
 
 type List = keyof Wanted;
@@ -51,7 +50,6 @@ const SOURCES: Record<List, (ids: SQL) => Source[]> = {
   task: ids => [...withParents(ids), by('task', tasks.parentId, ids), byId('category', valuesOf(tasks.categoryId, byId('task', ids)))],
   owners: withParents,
   category: ids => [byId('category', ids)],
-  tasksInCategories: ids => [by('task', tasks.categoryId, ids)],
   tag: ids => [byId('tag', ids)],
   tagNames: () => [owned('tag', sql`${tags.name} = any(${listIn('tagNames', 'text')})`)],
   taskTag: ids => [byId('taskTag', ids), ...withParents(valuesOf(taskTags.taskId, byId('taskTag', ids)))],
@@ -113,8 +111,6 @@ export function wantedFor(edits: readonly Edit[]): Wanted {
   for (const edit of edits) {
     if (edit.entity !== 'user' && edit.entity !== 'settings')
       wanted[edit.entity].push(edit.id);
-    if (edit.entity === 'category' && edit.fields.deletedAt)
-      wanted.tasksInCategories.push(edit.id);
     for (const [field, value] of Object.entries(edit.fields)) {
       if (typeof value === 'string')
         WANTED_BY_FIELD[field]?.forEach(list => wanted[list].push(value));

@@ -2,7 +2,7 @@ import type { Change } from '@pora/core/model/changes';
 import type { ChangeRefused } from '@pora/core/sync/protocol';
 import type { Deps } from '../deps';
 import { LIMITS } from '@pora/core/model/limits';
-import { writePlanner } from './write-planner';
+import { push } from './push';
 
 type Batch = { changes: Change[]; started: boolean; refused: Promise<Map<Change, ChangeRefused>> };
 
@@ -33,7 +33,7 @@ export class WriteQueue {
   private async write(userId: string, batch: Batch): Batch['refused'] {
     batch.started = true;
     try {
-      return await writePlanner(this.deps, userId, writer => writer.apply(batch.changes));
+      return await push(this.deps, userId, batch.changes);
     }
     finally {
       if (this.lastBatches.get(userId) === batch)
