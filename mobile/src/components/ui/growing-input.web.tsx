@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import type { GrowingInputProps } from './growing-input';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { Text, TextInput, View } from 'react-native';
 import { typography } from './text';
 import { TONES } from './tones';
@@ -15,6 +15,12 @@ export function GrowingInput({ label, value, runs, variant, onSubmit, ...props }
     const area = focus.ref.current as HTMLTextAreaElement | null;
     area?.setSelectionRange(area.value.length, area.value.length);
   }, [focus.ref]);
+
+  // A field that empties on Enter has just had a row added above it.
+  useEffect(() => {
+    if (value === '' && focus.ref.current?.isFocused())
+      document.activeElement?.scrollIntoView({ block: 'nearest' });
+  }, [focus.ref, value]);
 
   const text = `py-2.5 ${typography({ variant })}`;
   const submitOnEnter = (event: TextInputKeyPressEvent): void => {

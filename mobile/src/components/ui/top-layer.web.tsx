@@ -9,6 +9,11 @@ function undoFrameScroll({ target }: Event): void {
     target.scrollTop = 0;
 }
 
+/** A phone's keyboard shrinks the window, and the sheet follows a moment later. */
+function keepFocusInSight(): void {
+  setTimeout(() => document.activeElement?.scrollIntoView({ block: 'nearest' }), 300);
+}
+
 /** The dialog's first child opens it, so that it is open by the time a later one asks for the focus. */
 function Opener({ onClose, isRoute }: Pick<OverlayProps, 'onClose' | 'isRoute'>): ReactNode {
   const marker = useRef<HTMLSpanElement>(null);
@@ -26,6 +31,7 @@ function Opener({ onClose, isRoute }: Pick<OverlayProps, 'onClose' | 'isRoute'>)
     // A browser may refuse to let a dialog stay open, though its owner is asking a question first.
     dialog.addEventListener('close', () => dialog.show(), options);
     dialog.addEventListener('scroll', undoFrameScroll, options);
+    window.addEventListener('resize', () => keepFocusInSight(), { signal: listening.signal });
     if (!isRoute)
       window.addEventListener('popstate', event => close(event), options);
     return () => {

@@ -47,6 +47,19 @@ function tintedRuns({ text, matches, task }: Draft): Run[] {
   return [...runs, { start: position, text: text.slice(position) }].filter(run => run.text !== '');
 }
 
+/** Not a bottom sheet: it has to be there, with the keyboard, in the frame after the tap. */
+function Panel({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={t('quickAdd.title')} onClose={onClose}>
+      <View pointerEvents="box-none" className="flex-1 items-center justify-end wide:justify-start" style={{ paddingTop: insets.top + 24 }}>
+        <View className="w-full shrink rounded-t-3xl border border-hairline bg-card pt-3 wide:mt-32 wide:max-w-xl wide:rounded-3xl" style={{ paddingBottom: insets.bottom + 16 }}>{children}</View>
+      </View>
+    </Overlay>
+  );
+}
+
 function QuickAddForm({ preset }: { preset: Preset }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -82,8 +95,16 @@ function QuickAddForm({ preset }: { preset: Preset }): ReactNode {
     refocus();
   }
 
+  /** Speech is not thrown away by a stray tap: the first ends the recording, and none counts until its text is in. */
+  function dismiss(): void {
+    if (voice.state === 'recording')
+      voice.finish();
+    else if (voice.state !== 'transcribing')
+      closeQuickAdd();
+  }
+
   return (
-    <>
+    <Panel onClose={dismiss}>
       <ScrollView keyboardShouldPersistTaps="always" className="shrink grow-0" contentContainerClassName="px-5 pb-1">
         <GrowingInput ref={input} autoFocus variant="lead" label={t('quickAdd.field')} placeholder={t('quickAdd.placeholder')} value={text} runs={tintedRuns(draft)} onChangeText={setText} onSubmit={submit} />
         <TagSuggestions draft={draft} refocus={refocus} />
@@ -105,23 +126,12 @@ function QuickAddForm({ preset }: { preset: Preset }): ReactNode {
         )}
       </View>
       {pickingList && <ListSheet value={list.id} onChange={categoryId => pick({ categoryId })} onClose={closeListSheet} />}
-    </>
+    </Panel>
   );
 }
 
-/** Not a bottom sheet: it has to be there, with the keyboard, in the frame after the tap. */
 export function QuickAddHost(): ReactNode {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const preset = useQuickAdd(state => state.open);
   useOnLeave(closeQuickAdd);
-  return preset && (
-    <Overlay label={t('quickAdd.title')} onClose={closeQuickAdd}>
-      <View pointerEvents="box-none" className="flex-1 items-center justify-end wide:justify-start" style={{ paddingTop: insets.top + 24 }}>
-        <View className="w-full shrink rounded-t-3xl border border-hairline bg-card pt-3 wide:mt-32 wide:max-w-xl wide:rounded-3xl" style={{ paddingBottom: insets.bottom + 16 }}>
-          <QuickAddForm preset={preset} />
-        </View>
-      </View>
-    </Overlay>
-  );
+  return preset && <QuickAddForm preset={preset} />;
 }

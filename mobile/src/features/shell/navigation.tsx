@@ -1,3 +1,4 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import type { IconName } from '@/components/ui/icon';
 import { router, usePathname } from 'expo-router';
@@ -19,16 +20,16 @@ const TABS = [
   { name: 'stats', route: 'stats', path: '/stats', icon: 'stats-chart' },
 ] as const;
 
-export function TabBar({ current }: { current: string | undefined }): ReactNode {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <View role="tablist" className="flex-row border-t border-hairline bg-page" style={{ paddingBottom: insets.bottom }}>
-      {TABS.map(({ name, route, path, icon }) => {
-        const selected = route === current;
+      {TABS.map(({ name, route, icon }) => {
+        const selected = route === state.routes[state.index]?.name;
         const tone = selected ? 'action' : 'muted';
         return (
-          <Touchable key={name} role="tab" aria-selected={selected} aria-label={t(`${name}.title`)} className="h-15 min-w-12 grow items-center justify-center gap-1" onPress={() => router.navigate(path)}>
+          <Touchable key={name} role="tab" aria-selected={selected} aria-label={t(`${name}.title`)} className="h-15 min-w-12 grow items-center justify-center gap-1" onPress={() => navigation.navigate(route, state.routes.find(each => each.name === route)?.params)}>
             <Icon name={selected ? icon : `${icon}-outline`} tone={tone} size={23} />
             <Text variant="tiny" tone={tone} numberOfLines={1}>{t(`${name}.title`)}</Text>
           </Touchable>

@@ -5,5 +5,5 @@ import { TabBar } from './navigation';
 
 export function TabsLayout(): ReactNode {
   const isWide = useIsWide();
-  return <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={({ state }) => !isWide && <TabBar current={state.routes[state.index]?.name} />} />;
+  return <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={props => !isWide && <TabBar {...props} />} />;
 }
