@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import process from 'node:process';
 import { until } from './until';
@@ -19,6 +20,11 @@ export class ProductionWorld extends World {
 
   constructor(env: Record<string, string> = {}) {
     super({ now: new Date(), env });
+  }
+
+  /** The server's peak so far in MiB, which only Linux tells. */
+  get peakMemory() {
+    return process.platform === 'linux' ? Number(/VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${this.process.pid}/status`, 'utf8'))[1]) / 1024 : undefined;
   }
 
   override async startServer() {
