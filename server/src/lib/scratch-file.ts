@@ -7,7 +7,7 @@ import { join } from 'node:path';
 
 export type Span = { start: number; length: number };
 
-const PIECE_BYTES = 65_536;
+const PIECE_BYTES = 256 * 1024;
 
 /** Holds what is too large for memory. It has no name on disk, so not even a crash leaves a user's data behind. */
 export class ScratchFile {

@@ -27,12 +27,9 @@ export function exportAccount({ db }: Deps, userId: string, file: ScratchFile): 
       const cursor = sql.identifier(name);
       await tx.execute(sql`declare ${cursor} no scroll cursor for ${query}`);
       await file.append(`,\n"${name}":[`);
-      for (let separator = ''; ; separator = ',') {
-        const rows = await rowsOf(sql`fetch ${ROWS_A_PIECE} from ${cursor}`.inlineParams());
-        if (rows.length === 0)
-          break;
-        await file.append(`${separator}\n${rows.join(',\n')}`);
-      }
+      const fetch = (): Promise<string[]> => rowsOf(sql`fetch ${ROWS_A_PIECE} from ${cursor}`.inlineParams());
+      for (let rows = await fetch(), separator = ''; rows.length > 0; separator = ',')
+        [rows] = await Promise.all([fetch(), file.append(`${separator}\n${rows.join(',\n')}`)]);
       await file.append(']');
     }
 

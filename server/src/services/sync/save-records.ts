@@ -41,8 +41,9 @@ const upserts = prepared(db => ENTITIES.map(entity => ({ entity, upsert: prepare
 export async function saveRecords(db: Db, account: Account, entries: StoredRecord[]): Promise<void> {
   const byEntity = groupBy(entries, entry => entry.record.entity);
   for (const { entity, upsert } of upserts(db)) {
-    const rows = byEntity.get(entity)?.map(({ record, ...mergeState }) => ({ ...record, ...account, mergeState }));
+    // Joined as text, since copying a record into a wider object takes as long as writing it out.
+    const rows = byEntity.get(entity)?.map(({ record, ...mergeState }) => `${JSON.stringify(record).slice(0, -1)},${JSON.stringify({ ...account, mergeState }).slice(1)}`);
     if (rows)
-      await upsert.execute({ ...account, rows: JSON.stringify(rows) });
+      await upsert.execute({ ...account, rows: `[${rows.join(',')}]` });
   }
 }
