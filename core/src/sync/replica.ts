@@ -5,6 +5,7 @@ import type { Stamped, Stamps } from './merge';
 import { keyOf } from '../model/changes';
 import { groupBy } from '../model/group-by';
 import { EMPTY_PLANNER, withRecords } from '../model/planner';
+import { ENTITIES } from '../model/records';
 import { mergeChange } from './merge';
 import { ChangeRefused } from './protocol';
 
@@ -15,7 +16,7 @@ const stamped = (record: SyncRecord | undefined, stamps: Stamps = {}): Stamped |
 /** What a device shows: the records as the server last sent them, with unsent changes laid on top. */
 export class Replica {
   planner: Planner = EMPTY_PLANNER;
-  private readonly confirmed = new Map<string, SyncRecord>();
+  private readonly confirmed = Object.fromEntries(ENTITIES.map(entity => [entity, new Map()])) as Record<Entity, Map<string, SyncRecord>>;
   /** Of the unsent changes to each record that has any. */
   private readonly stamps = new Map<string, Stamps>();
 
@@ -28,18 +29,15 @@ export class Replica {
 
   /** Takes the server's records, and works out again those and `alsoAffected` under the changes still unsent. */
   rebase(records: SyncRecord[], alsoAffected: Target[], unsent: Change[]): void {
-    const newer = records.filter((record) => {
-      const key = keyOf(record);
-      const isNewer = record.version > (this.confirmed.get(key)?.version ?? 0);
-      if (isNewer)
-        this.confirmed.set(key, record);
-      return isNewer;
-    });
-    this.show([...newer, ...alsoAffected], unsent, target => stamped(this.confirmed.get(keyOf(target))));
+    const newer = records.filter(({ entity, id, version }) => version > (this.confirmed[entity].get(id)?.version ?? 0));
+    newer.forEach(record => this.confirmed[record.entity].set(record.id, record));
+    this.planner = withRecords(this.planner, newer);
+    const changed = new Set(unsent.map(change => change.id));
+    this.show([...newer.filter(record => changed.has(record.id)), ...alsoAffected], unsent, ({ entity, id }) => stamped(this.confirmed[entity].get(id)));
   }
 
   confirmedAfter(cursor: number): SyncRecord[] {
-    return [...this.confirmed.values()].filter(record => record.version > cursor);
+    return ENTITIES.flatMap(entity => [...this.confirmed[entity].values()]).filter(record => record.version > cursor);
   }
 
   private show(targets: Target[], changes: Change[], baseOf: (target: Target) => Stamped | undefined): void {

@@ -25,18 +25,19 @@ function readCities(): City[] {
   // English lists only the names that differ from the zone's own.
   const english = new Map(namesIn(en.main.en.dates.timeZoneNames.zone));
   const russian = new Map(namesIn(ru.main.ru.dates.timeZoneNames.zone));
-  const cities = namesIn(uk.main.uk.dates.timeZoneNames.zone)
+  const named = namesIn(uk.main.uk.dates.timeZoneNames.zone)
     .filter(([zone]) => !zone.startsWith('Etc/'))
     .map(([zone, name]) => ({ zone, en: english.get(zone) ?? lastPart(zone), uk: name, ru: russian.get(zone) ?? name }));
-  return [...cities, { zone: 'UTC', en: 'UTC', uk: 'UTC', ru: 'UTC' }];
+  return [...named, { zone: 'UTC', en: 'UTC', uk: 'UTC', ru: 'UTC' }];
 }
 
-const CITIES = readCities();
+let cities: City[] | undefined;
+const allCities = (): City[] => cities ??= readCities();
 
 /** CLDR keeps a zone's first name, such as `Europe/Kiev`, while devices may report its current one. */
 function cityOf(zone: string): City | undefined {
   const name = lastPart(zone);
-  return CITIES.find(city => city.zone === zone || city.en === name);
+  return allCities().find(city => city.zone === zone || city.en === name);
 }
 
 export function zoneCity(zone: string): string {
@@ -48,7 +49,7 @@ export function findZones(text: string, first: string[]): string[] {
   const language = currentLanguage();
   const query = fold(text.trim());
   const { compare } = new Intl.Collator(language);
-  const sorted = [...CITIES].sort((a, b) => compare(a[language], b[language]));
+  const sorted = [...allCities()].sort((a, b) => compare(a[language], b[language]));
   return [...new Set([...first.flatMap(zone => cityOf(zone) ?? []), ...sorted])]
     .filter(city => fold(Object.values(city).join(' ')).includes(query))
     .map(city => city.zone);

@@ -6,6 +6,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { useFirstFrame } from '@/lib/use-first-frame';
 import { Draggable } from './drag/draggable';
 import { nearestGap } from './drag/nearest-gap';
 import { useDropZone } from './drag/use-drop-zone';
@@ -50,6 +51,7 @@ type Entry = { key: string; section: Section; position: number };
 
 /** FlashList would otherwise scroll to follow a row that was dragged away from the top. */
 const KEEP_OFFSET = { disabled: true };
+const FIRST_FRAME_ENTRIES = 6;
 
 function flatten(sections: readonly Section[]): Entry[] {
   const entries: Entry[] = [];
@@ -73,7 +75,8 @@ export function SectionedList({ sections, Item, look = 'rows', columns = 1, padd
   const list = useRef<FlashListRef<Entry>>(null);
   // `useTranslation` is too slow to call in every row, so a new language redraws the whole list.
   const { language } = useTranslation().i18n;
-  const entries = flatten(sections);
+  const isFirstFrame = useFirstFrame();
+  const entries = flatten(sections).slice(0, isFirstFrame ? FIRST_FRAME_ENTRIES : undefined);
   const scrolled = (): number => list.current?.getAbsoluteLastScrollOffset() ?? 0;
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset())
@@ -118,7 +121,7 @@ export function SectionedList({ sections, Item, look = 'rows', columns = 1, padd
           : <Cell Item={section.Item ?? Item} id={key} look={look} draggable={section.draggable ?? section.onDrop !== undefined} first={position === 0} last={position === section.items.length - 1} />}
         CellRendererComponent={Platform.OS === 'web' ? WebListCell : undefined}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
+        ListFooterComponent={isFirstFrame ? undefined : footer}
         ListEmptyComponent={empty}
         contentContainerStyle={padding}
         maintainVisibleContentPosition={KEEP_OFFSET}

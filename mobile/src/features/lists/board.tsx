@@ -2,7 +2,7 @@ import type { Status, Task } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
 import { reorder } from '@pora/core/lists/reorder';
 import { STATUSES } from '@pora/core/model/records';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { openQuickAdd } from '@/features/quick-add/quick-add-state';
 import { changeStatus, openTask } from '@/features/tasks/task-actions';
 import { PriorityFlag, TaskFacts } from '@/features/tasks/task-facts';
 import { taskItem, TaskTitle } from '@/features/tasks/task-row';
+import { useFirstFrame } from '@/lib/use-first-frame';
 import { currentPlanner } from '@/store/planner-store';
 
 const COLUMN_PADDING = { paddingHorizontal: 8, paddingBottom: 72 };
@@ -82,7 +83,7 @@ function ScrollingBoard({ columns }: { columns: ColumnProps[] }): ReactNode {
   const showColumn = (index: number): void => scroller.scrollTo(index * (width + GAP), true);
   const zone = useDropZone({ scroll: { axis: 'x', everyMs: PAGE_AFTER_MS, by: distance => showColumn(inView + Math.sign(distance)) } });
   // The first frame draws only the column that is in view.
-  const drawn = useDeferredValue(columns.length, 1);
+  const drawn = useFirstFrame() ? 1 : columns.length;
   return (
     <>
       <ChipStrip>

@@ -19,8 +19,6 @@ import { queryClient } from '@/lib/queries';
 import { useSignedInUser } from '@/lib/session';
 import { applyTheme } from '@/lib/theme';
 import '@/lib/i18n';
-// Starts reading the device's copy while the first screen is still being built.
-import '@/store/planner-store';
 
 applyTheme();
 void SplashScreen.preventAutoHideAsync();

@@ -1,24 +1,14 @@
 import type { ReactNode } from 'react';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/lib/connectivity';
+import { useHasLasted } from '@/lib/use-has-lasted';
 import { usePlannerStore } from '@/store/planner-store';
 
 /** An ordinary sync is over sooner than this, and is not worth a flicker. */
 const NOTICEABLE_MS = 1000;
-
-function useSlowSync(): boolean {
-  const syncing = usePlannerStore(state => state.syncing);
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setSlow, syncing ? NOTICEABLE_MS : 0, syncing);
-    return () => clearTimeout(timer);
-  }, [syncing]);
-  return slow;
-}
 
 /** Says nothing while all is well, and takes no room, so that rows do not move under a finger. */
 export function SyncStatus(): ReactNode {
@@ -26,7 +16,7 @@ export function SyncStatus(): ReactNode {
   const online = useOnline();
   const cutOff = usePlannerStore(state => state.unreachable) || !online;
   const unsent = usePlannerStore(state => cutOff ? state.unsent : 0);
-  const slow = useSlowSync();
+  const slow = useHasLasted(usePlannerStore(state => state.syncing), NOTICEABLE_MS);
   if (!cutOff && !slow)
     return null;
   const state = cutOff ? t(online ? 'sync.unreachable' : 'sync.offline') : t('sync.syncing');

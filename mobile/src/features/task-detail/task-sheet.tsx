@@ -5,7 +5,7 @@ import { STATUSES } from '@pora/core/model/records';
 import { restoreTask, trashTask } from '@pora/core/tasks/edit';
 import { categoryOf, isPresent } from '@pora/core/tasks/queries';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
@@ -20,6 +20,7 @@ import { save, saveWithUndo } from '@/features/shell/save';
 import { goBack } from '@/features/shell/screen';
 import { changeStatus } from '@/features/tasks/task-actions';
 import { TaskCheck } from '@/features/tasks/task-row';
+import { useFirstFrame } from '@/lib/use-first-frame';
 import { serverNow, usePlanner } from '@/store/planner-store';
 import { AutosavedText } from './autosaved-text';
 import { Subtasks } from './subtasks';
@@ -30,8 +31,7 @@ function TaskDetail({ task, onDelete }: { task: Task; onDelete: () => void }): R
   const list = usePlanner(planner => categoryOf(planner, task));
   const parent = usePlanner(planner => task.parentId === null ? undefined : planner.task.get(task.parentId));
   const isOverParent = useNavigation().getState()?.routes.at(-2)?.name === 'task/[id]';
-  // The last rows need the whole list sorted, which the sheet's first frame should not wait for.
-  const isSettled = useDeferredValue(true, false);
+  const isFirstFrame = useFirstFrame();
   const header = (
     <>
       <View className="flex-1 flex-row">
@@ -57,9 +57,13 @@ function TaskDetail({ task, onDelete }: { task: Task; onDelete: () => void }): R
           <Segmented label={t('task.status')} options={STATUSES.map(value => ({ value, label: t(`status.${value}`) }))} value={task.status} onChange={status => changeStatus(task, status)} />
         </View>
       )}
-      <TaskFields task={task} list={list} />
-      {!parent && <Subtasks task={task} />}
-      {isSettled && <TaskActions task={task} />}
+      {!isFirstFrame && (
+        <>
+          <TaskFields task={task} list={list} />
+          {!parent && <Subtasks task={task} />}
+          <TaskActions task={task} />
+        </>
+      )}
     </Sheet>
   );
 }

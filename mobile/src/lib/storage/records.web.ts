@@ -4,7 +4,7 @@ import type { RecordStorage } from '@pora/core/sync/device-storage';
 import type { IDBPDatabase } from 'idb';
 import { keyOf } from '@pora/core/model/changes';
 import { unstoredPart } from '@pora/core/sync/device-storage';
-import { openDB } from 'idb';
+import { openDB, unwrap } from 'idb';
 
 type Schema = {
   /** Kept as JSON text, which loads faster than cloned objects do. */
@@ -30,10 +30,13 @@ export const recordStorage: RecordStorage = {
   },
   async save(page) {
     const tx = (await connect()).transaction(STORES, 'readwrite');
-    const [recordStore, position] = [tx.objectStore('records'), tx.objectStore('position')];
-    const write = async (): Promise<unknown> => {
+    // Unwrapped, since a promise for each record would cost more than writing it. `tx.done` reports any failure.
+    const recordStore = unwrap(tx.objectStore('records'));
+    const position = tx.objectStore('position');
+    const write = async (): Promise<void> => {
       const { records, cursor } = unstoredPart(page, await position.get('cursor') ?? 0);
-      return Promise.all([...records.map(record => recordStore.put(JSON.stringify(record), keyOf(record))), position.put(cursor, 'cursor')]);
+      records.forEach(record => recordStore.put(JSON.stringify(record), keyOf(record)));
+      await position.put(cursor, 'cursor');
     };
     await Promise.all([write(), tx.done]);
   },
