@@ -41,6 +41,7 @@ it.each([
   ['an export with too many records', () => `{"formatVersion":1,"reminders":[${'{},'.repeat(2_000_000)}{}]}`, 413, '500,000'],
   ['an export at its first bad row', () => `{"formatVersion":1,"tasks":[${'{},'.repeat(2_000_000)}`, 400, 'tasks[0].id'],
   ['JSON that nests without end', () => `{"formatVersion":1,"tasks":${'['.repeat(MEGABYTE)}`, 400, 'format is unknown'],
+  ['JSON with endless keys', () => `{"formatVersion":1${',"key":1'.repeat(1000)}`, 400, 'format is unknown'],
   ['JSON with an endless string', () => `{"formatVersion":1,"user":"${'a'.repeat(MEGABYTE)}`, 400, 'format is unknown'],
 ])('refuses %s, naming the cause', async (...[, content, status, cause]) => {
   const user = await world.signIn();

@@ -17,6 +17,7 @@ const SETTABLE = new Map(changeSchema.options.map(({ shape }) => [shape.entity.v
 const NOTES_IN_MEMORY = 200;
 /** Reminders and tombstones are only passed over, so there may be this many times more of them than of records. */
 const ROWS_A_RECORD = 4;
+const MOST_KEYS = 100;
 
 type Row = Record<string, unknown>;
 type Contents = { records: Records; longNotes: Map<string, Span>; values: Row };
@@ -52,7 +53,7 @@ async function readContents(file: ScratchFile): Promise<Contents> {
   const longNotes = new Map<string, Span>();
   const values: Row = {};
   const taskIds = new Set<string>();
-  let [rows, kept] = [0, 0];
+  let [keys, rows, kept] = [0, 0, 0];
 
   function keep(change: Change, place: string): void {
     checkLimit('records', ++kept);
@@ -68,6 +69,8 @@ async function readContents(file: ScratchFile): Promise<Contents> {
     const earlierTasks = records.task.length;
     for (const { name, index, value } of parts) {
       checkLimit('records', ++rows / ROWS_A_RECORD);
+      if (index === undefined && ++keys > MOST_KEYS)
+        throw new FileRefused('unknown');
       if (name === 'formatVersion' && value !== EXPORT_FORMAT_VERSION)
         throw new FileRefused(typeof value === 'number' && value > EXPORT_FORMAT_VERSION ? 'newerFormat' : 'unknown');
       const [entity, row, place] = [ENTITIES.get(name), asRow(value), `${name}[${index}]`];
