@@ -7,7 +7,7 @@ import { unstoredPart } from '@pora/core/sync/device-storage';
 import { SyncEngine } from '@pora/core/sync/engine';
 
 /** Keeps JSON text, as the app's storage does. `room` is how many characters the shelves and the records may hold. */
-export class TestStorage implements DeviceStorage {
+class TestStorage implements DeviceStorage {
   room = { shelves: Infinity, records: Infinity };
   private cursor = 0;
   private offset = 0;

@@ -1,5 +1,5 @@
 // Files in the formats that Todoist and TickTick export. Rows are objects keyed by column name.
-export const TODOIST_COLUMNS = 'TYPE,CONTENT,DESCRIPTION,ICON,IS_COLLAPSED,PRIORITY,INDENT,AUTHOR,RESPONSIBLE,DATE,DATE_LANG,TIMEZONE,DURATION,DURATION_UNIT,DEADLINE,DEADLINE_LANG,REMINDER_TYPE,REMINDER_OFFSET,REMINDER_DATE,REMINDER_DATE_LANG'.split(',');
+const TODOIST_COLUMNS = 'TYPE,CONTENT,DESCRIPTION,ICON,IS_COLLAPSED,PRIORITY,INDENT,AUTHOR,RESPONSIBLE,DATE,DATE_LANG,TIMEZONE,DURATION,DURATION_UNIT,DEADLINE,DEADLINE_LANG,REMINDER_TYPE,REMINDER_OFFSET,REMINDER_DATE,REMINDER_DATE_LANG'.split(',');
 export const TICKTICK_COLUMNS = 'Folder Name,List Name,Title,Kind,Tags,Content,Is Check list,Start Date,Due Date,Reminder,Repeat,Priority,Status,Created Time,Completed Time,Order,Timezone,Is All Day,Is Floating,Column Name,Column Order,View Mode,taskId,parentId'.split(',');
 
 const TICKTICK_LEGEND = '"Date: 2027-03-09+0000"\n"Version: 7.2"\n"Status: \n0 Normal\n-1 Abandoned\n2 Completed"\n';

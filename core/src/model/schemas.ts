@@ -26,8 +26,8 @@ const OUT_OF_RANGE = `Must fall in the years ${LIMITS.firstYear} to ${LIMITS.las
 
 export const idSchema = z.guid().toLowerCase();
 export const daySchema = z.iso.date().refine(inRange, OUT_OF_RANGE);
-export const timeSchema = z.iso.time({ precision: -1 });
-export const instantSchema = z.iso.datetime({ offset: true })
+const timeSchema = z.iso.time({ precision: -1 });
+const instantSchema = z.iso.datetime({ offset: true })
   .refine(inRange, OUT_OF_RANGE)
   .transform(text => new Date(text).toISOString());
 export const languageSchema = z.enum(LANGUAGES);

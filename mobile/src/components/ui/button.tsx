@@ -28,7 +28,13 @@ export function Button({ label, icon, shape = 'block', tone, busy = false, disab
   const isLink = shape === 'link' || shape === 'smallLink';
   const colour = tone ?? (isLink ? 'action' : 'filled');
   return (
-    <Touchable aria-label={label} aria-busy={busy} disabled={disabled || busy} className={`${frame({ shape })} ${isLink ? '' : TONES[colour].soft} ${className}`} {...props}>
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      className={`${frame({ shape })} ${isLink ? '' : TONES[colour].soft} ${className}`}
+      {...props}
+    >
       {busy && <ActivityIndicator aria-hidden size="small" colorClassName={colour === 'filled' ? 'accent-white' : 'accent-action'} />}
       {icon && !busy && <Icon name={icon} tone={colour} size={shape === 'smallLink' ? 15 : 18} />}
       <Text variant={shape === 'smallLink' ? 'detailStrong' : 'strong'} tone={colour} className="shrink text-center">{label}</Text>
@@ -40,7 +46,11 @@ type IconButtonProps = TouchableProps & { label: string; icon: IconName; tone?: 
 
 export function IconButton({ label, icon, tone, bare = false, className = '', ...props }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} className={`size-11 items-center justify-center rounded-full ${bare ? '' : 'border border-hairline bg-card'} ${className}`} {...props}>
+    <Touchable
+      aria-label={label}
+      className={`size-11 items-center justify-center rounded-full ${bare ? '' : 'border border-hairline bg-card'} ${className}`}
+      {...props}
+    >
       <Icon name={icon} tone={tone} />
     </Touchable>
   );

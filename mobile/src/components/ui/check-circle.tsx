@@ -30,7 +30,14 @@ export function CheckCircle({ label, checked, tone = 'muted', shape = 'circle', 
     startTransition(() => setPressed(true));
   };
   return (
-    <Touchable role="checkbox" aria-label={label} aria-checked={checked} className={`min-h-11 items-center justify-center rounded-2xl ${className}`} onPress={press} {...props}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      className={`min-h-11 items-center justify-center rounded-2xl ${className}`}
+      onPress={press}
+      {...props}
+    >
       {checked && pressed ? <Pop from={1.25}>{mark}</Pop> : mark}
       {children}
     </Touchable>

@@ -14,7 +14,12 @@ type Props = { name: IconName; tone?: Tone; size?: number };
  */
 export function Icon({ name, tone = 'ink', size = 20 }: Props): ReactNode {
   return (
-    <Text aria-hidden allowFontScaling={false} className={`font-icons web:select-none ${TONES[tone].text}`} style={{ fontSize: size, width: size, lineHeight: size }}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      className={`font-icons web:select-none ${TONES[tone].text}`}
+      style={{ fontSize: size, width: size, lineHeight: size }}
+    >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );

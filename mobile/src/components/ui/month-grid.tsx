@@ -41,7 +41,17 @@ export function MonthGrid({ month, renderDay, ref }: Props & { ref?: Ref<View> }
   return (
     <>
       <View aria-hidden className="flex-row pb-1">
-        {WEEK.map(weekday => <Text key={weekday} variant="detail" tone="muted" maxFontSizeMultiplier={1.3} className="flex-1 text-center">{weekdayName(weekday)}</Text>)}
+        {WEEK.map(weekday => (
+          <Text
+            key={weekday}
+            variant="detail"
+            tone="muted"
+            maxFontSizeMultiplier={1.3}
+            className="flex-1 text-center"
+          >
+            {weekdayName(weekday)}
+          </Text>
+        ))}
       </View>
       <View ref={ref} collapsable={false}>
         {Array.from({ length: days.length / 7 }, (_, week) => (

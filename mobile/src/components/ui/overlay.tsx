@@ -13,7 +13,12 @@ export function Overlay({ children, ...layer }: OverlayProps): ReactNode {
     <TopLayer {...layer}>
       <GestureHandlerRootView>
         <View tabIndex={-1} className="flex-1 bg-scrim web:outline-none" onAccessibilityEscape={layer.onClose}>
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 web:cursor-default web:outline-none" onPress={event => isStrayTap(event) || layer.onClose()} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            className="absolute inset-0 web:cursor-default web:outline-none"
+            onPress={event => isStrayTap(event) || layer.onClose()}
+          />
           <AboveKeyboard>{children}</AboveKeyboard>
           <ToastHost over="sheet" />
         </View>

@@ -118,7 +118,16 @@ export function SectionedList({ sections, Item, look = 'rows', columns = 1, padd
         getItemType={entry => entry.position < 0 ? 'title' : 'item'}
         renderItem={({ item: { key, section, position } }) => position < 0
           ? <SectionLabel title={section.title ?? ''} tone={section.tone}>{section.action}</SectionLabel>
-          : <Cell Item={section.Item ?? Item} id={key} look={look} draggable={section.draggable ?? section.onDrop !== undefined} first={position === 0} last={position === section.items.length - 1} />}
+          : (
+              <Cell
+                Item={section.Item ?? Item}
+                id={key}
+                look={look}
+                draggable={section.draggable ?? section.onDrop !== undefined}
+                first={position === 0}
+                last={position === section.items.length - 1}
+              />
+            )}
         CellRendererComponent={Platform.OS === 'web' ? WebListCell : undefined}
         ListHeaderComponent={header}
         ListFooterComponent={isFirstFrame ? undefined : footer}

@@ -16,7 +16,14 @@ export function Segmented<Value extends string | number>({ label, options, value
       {options.map((option) => {
         const checked = option.value === value;
         return (
-          <Touchable key={option.value} role="radio" aria-checked={checked} aria-label={option.label} className="min-h-11 min-w-11 shrink grow rounded-xl px-0.5 py-1" onPress={() => onChange(option.value)}>
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={checked}
+            aria-label={option.label}
+            className="min-h-11 min-w-11 shrink grow rounded-xl px-0.5 py-1"
+            onPress={() => onChange(option.value)}
+          >
             <View className={`grow items-center justify-center rounded-lg ${options.length > 3 ? 'px-1' : 'px-2.5'} ${checked ? 'bg-fill' : ''}`}>
               <Text variant="detailStrong" tone={checked ? 'filled' : 'muted'} className="text-center">{option.label}</Text>
             </View>

@@ -31,5 +31,11 @@ export type TextVariant = VariantProps<typeof typography>['variant'];
 type Props = TextProps & { variant?: TextVariant; tone?: Tone };
 
 export function Text({ variant, tone = 'ink', className = '', ...props }: Props): ReactNode {
-  return <NativeText maxFontSizeMultiplier={variant === 'tiny' ? 1.2 : 2} className={`${typography({ variant })} ${TONES[tone].text} web:min-w-0 ${className}`} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'tiny' ? 1.2 : 2}
+      className={`${typography({ variant })} ${TONES[tone].text} web:min-w-0 ${className}`}
+      {...props}
+    />
+  );
 }

@@ -42,7 +42,10 @@ function ToastCard({ message }: MessageComponentProps): ReactNode {
     action?.onPress();
   };
   return (
-    <View role="status" className="min-h-14 w-full max-w-md flex-row items-center gap-3 self-center rounded-2xl border border-outline bg-raised px-4 shadow-lg">
+    <View
+      role="status"
+      className="min-h-14 w-full max-w-md flex-row items-center gap-3 self-center rounded-2xl border border-outline bg-raised px-4 shadow-lg"
+    >
       {type === 'danger' && <Icon name="alert-circle" tone="danger" />}
       <Text variant="detail" numberOfLines={4} className="my-2 flex-1">{text}</Text>
       {action && <Button shape="link" label={action.label} onPress={act} />}
@@ -68,5 +71,14 @@ export function ToastHost({ over }: { over: 'screen' | 'sheet' }): ReactNode {
     };
   }, []);
   const position = over === 'sheet' ? { top: insets.top + 100, left: 20, right: 20 } : { bottom: insets.bottom + 76, left: 20, right: 88 };
-  return <FlashMessage ref={ref} position={position} duration={DURATION_MS} animated={false} canRegisterAsDefault={false} MessageComponent={ToastCard} />;
+  return (
+    <FlashMessage
+      ref={ref}
+      position={position}
+      duration={DURATION_MS}
+      animated={false}
+      canRegisterAsDefault={false}
+      MessageComponent={ToastCard}
+    />
+  );
 }

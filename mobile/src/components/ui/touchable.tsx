@@ -25,5 +25,13 @@ function spaceBarProps({ role, onPress }: TouchableProps): object | undefined {
 /** Everything that can be pressed is built on this, so it has a role and shows the press. */
 export function Touchable(props: TouchableProps): ReactNode {
   const feedback = props.disabled ? 'opacity-40' : 'active:opacity-60 web:not-active:hover:opacity-85';
-  return <Pressable role="button" {...spaceBarProps(props)} {...props} onPress={event => isStrayTap(event) || props.onPress()} className={`${feedback} ${props.className ?? ''}`} />;
+  return (
+    <Pressable
+      role="button"
+      {...spaceBarProps(props)}
+      {...props}
+      onPress={event => isStrayTap(event) || props.onPress()}
+      className={`${feedback} ${props.className ?? ''}`}
+    />
+  );
 }

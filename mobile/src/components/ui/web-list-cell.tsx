@@ -14,5 +14,13 @@ export function WebListCell({ index, style, ref, onLayout, children }: ViewProps
 
   // Recycled cells lie in the document in any order, so each tells the Tab key and screen readers its place.
   useEffect(() => (ref.current as HTMLElement | null)?.parentElement?.style.setProperty('reading-flow', 'source-order'), [ref]);
-  return <View ref={ref} style={[style, { readingOrder: String(index) } as ViewStyle]} onLayout={event => latestOnLayout.current?.(event)}>{children}</View>;
+  return (
+    <View
+      ref={ref}
+      style={[style, { readingOrder: String(index) } as ViewStyle]}
+      onLayout={event => latestOnLayout.current?.(event)}
+    >
+      {children}
+    </View>
+  );
 }

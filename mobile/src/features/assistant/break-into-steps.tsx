@@ -21,9 +21,21 @@ function StepsSheet({ task, steps, onClose }: { task: Task; steps: string[]; onC
       onClose();
   }
   return (
-    <Sheet label={t('ai.stepsTitle')} footer={<Button label={t('ai.addSteps', { count: ticked.length })} disabled={ticked.length === 0} onPress={add} />} onClose={onClose}>
+    <Sheet
+      label={t('ai.stepsTitle')}
+      footer={<Button label={t('ai.addSteps', { count: ticked.length })} disabled={ticked.length === 0} onPress={add} />}
+      onClose={onClose}
+    >
       <RowGroup>
-        {steps.map(step => <ChoiceRow key={step} role="checkbox" label={step} checked={ticked.includes(step)} onPress={() => setTicked(toggled(ticked, step))} />)}
+        {steps.map(step => (
+          <ChoiceRow
+            key={step}
+            role="checkbox"
+            label={step}
+            checked={ticked.includes(step)}
+            onPress={() => setTicked(toggled(ticked, step))}
+          />
+        ))}
       </RowGroup>
     </Sheet>
   );
@@ -35,7 +47,14 @@ export function BreakIntoSteps({ task }: { task: Task }): ReactNode {
   const request = useAssistant<{ steps: string[] }>('/ai/steps', { taskId: task.id });
   return useAiEnabled() && task.status !== 'done' && (
     <>
-      <Button shape="smallLink" icon="sparkles" label={t(online ? 'ai.breakIntoSteps' : 'common.needsInternet')} disabled={!online} busy={request.isPending} onPress={request.mutate} />
+      <Button
+        shape="smallLink"
+        icon="sparkles"
+        label={t(online ? 'ai.breakIntoSteps' : 'common.needsInternet')}
+        disabled={!online}
+        busy={request.isPending}
+        onPress={request.mutate}
+      />
       {request.data && <StepsSheet task={task} steps={request.data.steps} onClose={request.reset} />}
     </>
   );

@@ -37,7 +37,18 @@ export function CalendarScreen(): ReactNode {
   };
 
   return (
-    <Screen fullWidth title={formatDay(day, 'month')} switcher={<Segmented label={t('lists.view')} options={MODES.map(value => ({ value, label: t(`calendar.${value}`) }))} value={mode} onChange={switchMode} />}>
+    <Screen
+      fullWidth
+      title={formatDay(day, 'month')}
+      switcher={(
+        <Segmented
+          label={t('lists.view')}
+          options={MODES.map(value => ({ value, label: t(`calendar.${value}`) }))}
+          value={mode}
+          onChange={switchMode}
+        />
+      )}
+    >
       <View className="-mt-3 flex-row items-center pr-2 pl-5">
         <Text variant="detail" tone="muted" aria-live="polite" className="flex-1">{mode === 'week' ? dayRange(first, plusDays(first, 6), today) : day.slice(0, 4)}</Text>
         <IconButton bare icon="chevron-back" label={t(`calendar.previous.${mode}`)} onPress={() => step(-1)} />

@@ -47,7 +47,11 @@ export function CalendarTask({ task, lines, sideways }: Props): ReactNode {
   const Box = task.isForecast ? View : Draggable;
   return (
     <Box id={task.isForecast ? `${task.id}-${task.dueDate}` : task.id} className="flex-1 p-px">
-      <Touchable aria-label={`${task.title}, ${slotText(task)}`} className={`flex-1 overflow-hidden rounded-md ${inset} ${fill}`} onPress={() => openTask(task.id)}>
+      <Touchable
+        aria-label={`${task.title}, ${slotText(task)}`}
+        className={`flex-1 overflow-hidden rounded-md ${inset} ${fill}`}
+        onPress={() => openTask(task.id)}
+      >
         <Text
           variant="tiny"
           tone={tone}

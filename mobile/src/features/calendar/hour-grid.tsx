@@ -54,7 +54,13 @@ function DayColumn({ day, tasks, onMore }: WeekDay & { onMore: () => void }): Re
       <Pressable ref={slots} aria-hidden tabIndex={-1} testID={`slots-${day}`} className="absolute inset-0 web:outline-none" onPress={addAt} />
       {blocks.map(({ task, minutes, lane, lanes, hidden }) => (
         <View key={task.id} className="absolute" style={{ top: heightOf(minutes), height, left: `${100 * lane / lanes}%`, width: `${100 / lanes}%` }}>
-          {hidden > 0 ? <MoreTasks count={hidden} onPress={onMore} /> : <CalendarTask task={task} lines={3} sideways={lanes > (isWide ? 3 : 1) ? height : undefined} />}
+          {hidden > 0 ? <MoreTasks count={hidden} onPress={onMore} /> : (
+            <CalendarTask
+              task={task}
+              lines={3}
+              sideways={lanes > (isWide ? 3 : 1) ? height : undefined}
+            />
+          )}
         </View>
       ))}
     </View>
@@ -88,7 +94,14 @@ export function HourGrid({ week, onOpenDay }: { week: WeekDay[]; onOpenDay: (day
 
   return (
     <View ref={zone} collapsable={false} className="flex-1">
-      <ScrollView {...scroller.props} tabIndex={0} role="group" aria-label={t('calendar.hours')} showsVerticalScrollIndicator={false} contentContainerStyle={{ paddingTop: TOP, paddingBottom: 128 }}>
+      <ScrollView
+        {...scroller.props}
+        tabIndex={0}
+        role="group"
+        aria-label={t('calendar.hours')}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingTop: TOP, paddingBottom: 128 }}
+      >
         <View>
           <HourLines />
           <View className="absolute inset-y-0 right-0 flex-row" style={{ left: GUTTER }}>

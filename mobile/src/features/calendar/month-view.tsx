@@ -25,8 +25,15 @@ import { calendarTone, landingAt } from './calendar-task';
 import { TaskStack } from './task-stack';
 
 const AgendaItem = taskItem(task => <TaskRow task={task} known="day" />);
-const ForecastItem = taskItem(task =>
-  <Row icon="repeat-outline" tone={calendarTone(task)} label={task.title} value={task.dueTime ? formatTime(task.dueTime) : undefined} onPress={() => openTask(task.id)} />);
+const ForecastItem = taskItem(task => (
+  <Row
+    icon="repeat-outline"
+    tone={calendarTone(task)}
+    label={task.title}
+    value={task.dueTime ? formatTime(task.dueTime) : undefined}
+    onPress={() => openTask(task.id)}
+  />
+));
 
 /** From this width the day's tasks go beside the month rather than under it. */
 const SIDE_BY_SIDE = 1200;
@@ -61,7 +68,12 @@ function MonthCard({ selected, onSelect, agenda }: Props): ReactNode {
     const tasks = agenda.get(day) ?? [];
     const label = `${formatDay(day, 'full')}, ${t('task.count', { count: tasks.length })}`;
     const cell = (
-      <Touchable aria-label={label} aria-current={day === selected} className={`items-center rounded-xl pt-0.5 ${isWide ? 'absolute inset-0' : 'h-12'}`} onPress={() => onSelect(day)}>
+      <Touchable
+        aria-label={label}
+        aria-current={day === selected}
+        className={`items-center rounded-xl pt-0.5 ${isWide ? 'absolute inset-0' : 'h-12'}`}
+        onPress={() => onSelect(day)}
+      >
         <DayNumber day={day} {...dayMark(day, { month, today, selected })} />
         {!isWide && <Dots tasks={tasks} />}
       </Touchable>

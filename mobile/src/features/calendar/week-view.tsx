@@ -48,7 +48,11 @@ export function WeekView({ days, onOpenDay }: { days: Day[]; onOpenDay: (day: Da
         <Text variant="tiny" tone="muted" className="pt-1 pr-1.5 pl-2 text-right" style={{ width: GUTTER }}>{t('dates.allDay')}</Text>
         {week.map(({ day, tasks }) => (
           <View key={day} className="flex-1 pb-0.5">
-            <Touchable aria-label={t('calendar.addOn', { day: formatDay(day, 'long') })} className="absolute inset-0" onPress={() => openQuickAdd({ dueDate: day })} />
+            <Touchable
+              aria-label={t('calendar.addOn', { day: formatDay(day, 'long') })}
+              className="absolute inset-0"
+              onPress={() => openQuickAdd({ dueDate: day })}
+            />
             <TaskStack tasks={tasks.filter(task => task.allDay)} onMore={() => onOpenDay(day)} />
           </View>
         ))}

@@ -30,7 +30,11 @@ export function HabitCard({ id }: { id: string }): ReactNode {
   const summary = `${scheduleText(habit)} · ${t('habits.best', { count: streaks.best })}`;
   return (
     <Card className="my-0.5">
-      <Touchable aria-label={`${habit.name}, ${t('habits.currentStreak')} ${streaks.current}, ${summary}`} className="flex-row items-center gap-3 rounded-2xl px-3.5 py-3" onPress={() => router.push(`/habit/${id}`)}>
+      <Touchable
+        aria-label={`${habit.name}, ${t('habits.currentStreak')} ${streaks.current}, ${summary}`}
+        className="flex-row items-center gap-3 rounded-2xl px-3.5 py-3"
+        onPress={() => router.push(`/habit/${id}`)}
+      >
         <View className="flex-1">
           <Text variant="strong">{habit.name}</Text>
           <Text variant="detail" tone="muted">{summary}</Text>
@@ -42,10 +46,27 @@ export function HabitCard({ id }: { id: string }): ReactNode {
           {week.map((day) => {
             const checked = checkedDays.includes(day);
             const isTarget = isTargetDay(habit, day);
-            const name = <Text variant="detail" tone={day === today ? 'ink' : 'muted'} maxFontSizeMultiplier={1.3} className="mt-1">{formatDay(day, 'weekdayShort')}</Text>;
+            const name = (
+              <Text
+                variant="detail"
+                tone={day === today ? 'ink' : 'muted'}
+                maxFontSizeMultiplier={1.3}
+                className="mt-1"
+              >
+                {formatDay(day, 'weekdayShort')}
+              </Text>
+            );
             return day <= today && (isTarget || checked)
               ? (
-                  <CheckCircle key={day} shape="large" tone={day === today ? 'action' : 'muted'} label={`${habit.name}, ${day === today ? t('dates.today') : formatDay(day, 'full')}`} checked={checked} className="flex-1" onPress={() => toggleCheck(id, day)}>
+                  <CheckCircle
+                    key={day}
+                    shape="large"
+                    tone={day === today ? 'action' : 'muted'}
+                    label={`${habit.name}, ${day === today ? t('dates.today') : formatDay(day, 'full')}`}
+                    checked={checked}
+                    className="flex-1"
+                    onPress={() => toggleCheck(id, day)}
+                  >
                     {name}
                   </CheckCircle>
                 )

@@ -17,13 +17,28 @@ const EVERY_DAY: Pick<Habit, 'weekdays' | 'reminderTime'> = { weekdays: maskOf(W
 export function HabitEditor({ habit, onClose }: { habit?: Habit; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <NamedRecordSheet entity="habit" record={habit} defaults={EVERY_DAY} label={t(habit ? 'habits.edit' : 'habits.new')} nameLimit={LIMITS.habitName} onClose={onClose}>
+    <NamedRecordSheet
+      entity="habit"
+      record={habit}
+      defaults={EVERY_DAY}
+      label={t(habit ? 'habits.edit' : 'habits.new')}
+      nameLimit={LIMITS.habitName}
+      onClose={onClose}
+    >
       {({ weekdays, reminderTime }, change) => (
         <>
           <SectionLabel title={t('dates.daysOfWeek')} />
           <WeekdayPicker value={weekdaysIn(weekdays)} onChange={days => change({ weekdays: maskOf(days) })} />
           <RowGroup className="mt-4">
-            <OptionalTimeRow icon="notifications-outline" tone="warn" label={t('habits.reminder')} detail={heldDailyText(currentPlanner(), reminderTime)} time={reminderTime} defaultTime="09:00" onChange={time => change({ reminderTime: time })} />
+            <OptionalTimeRow
+              icon="notifications-outline"
+              tone="warn"
+              label={t('habits.reminder')}
+              detail={heldDailyText(currentPlanner(), reminderTime)}
+              time={reminderTime}
+              defaultTime="09:00"
+              onChange={time => change({ reminderTime: time })}
+            />
           </RowGroup>
         </>
       )}

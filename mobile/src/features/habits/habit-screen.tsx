@@ -28,7 +28,14 @@ function HistoryDay({ habit, day, checked }: { habit: Habit; day: Day; checked: 
   const isTarget = isTargetDay(habit, day);
   const ring = day === today ? 'border-2 border-action' : 'border border-outline';
   return (
-    <Touchable role="checkbox" aria-checked={checked} aria-label={formatDay(day, 'fullWithYear')} disabled={day > today || !(isTarget || checked)} className="min-h-11 items-center justify-center rounded-xl" onPress={() => toggleCheck(habit.id, day)}>
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      aria-label={formatDay(day, 'fullWithYear')}
+      disabled={day > today || !(isTarget || checked)}
+      className="min-h-11 items-center justify-center rounded-xl"
+      onPress={() => toggleCheck(habit.id, day)}
+    >
       <View className={`size-8 items-center justify-center rounded-full ${checked ? 'bg-done' : isTarget ? ring : ''}`}>
         <Text variant="detailStrong" tone={checked ? 'inverse' : 'ink'} maxFontSizeMultiplier={1.3}>{partsOf(day).date}</Text>
       </View>
@@ -45,7 +52,13 @@ function HabitDetail({ habit }: { habit: Habit }): ReactNode {
   const { current, best } = streaksOf(planner, habit, today);
   const change = (fields: FieldsOf<'habit'>, message: string): void => void saveWithUndo([{ entity: 'habit', id, fields }], message);
   return (
-    <Screen nested parent="/habits" title={habit.name} subtitle={scheduleText(habit)} actions={<IconButton icon="create-outline" label={t('habits.edit')} onPress={() => setEditing(true)} />}>
+    <Screen
+      nested
+      parent="/habits"
+      title={habit.name}
+      subtitle={scheduleText(habit)}
+      actions={<IconButton icon="create-outline" label={t('habits.edit')} onPress={() => setEditing(true)} />}
+    >
       <ScreenScroll>
         <Figures figures={[
           { label: t('habits.currentStreak'), value: current, tone: 'warn' },
@@ -56,8 +69,23 @@ function HabitDetail({ habit }: { habit: Habit }): ReactNode {
         <SectionLabel title={t('habits.history')} />
         <MonthPager month={today} renderDay={day => <HistoryDay habit={habit} day={day} checked={isChecked(planner, id, day)} />} />
         <RowGroup className="mt-5">
-          <Row icon="archive-outline" tone="info" label={t(archived ? 'habits.resume' : 'habits.archive')} onPress={() => change({ archived: !archived }, t(archived ? 'habits.resumed' : 'habits.archived'))}>{false}</Row>
-          <Row icon="trash-outline" tone="danger" labelTone="danger" label={t('habits.delete')} onPress={() => change({ deletedAt: new Date().toISOString() }, t('habits.deleted'))}>{false}</Row>
+          <Row
+            icon="archive-outline"
+            tone="info"
+            label={t(archived ? 'habits.resume' : 'habits.archive')}
+            onPress={() => change({ archived: !archived }, t(archived ? 'habits.resumed' : 'habits.archived'))}
+          >
+            {false}
+          </Row>
+          <Row
+            icon="trash-outline"
+            tone="danger"
+            labelTone="danger"
+            label={t('habits.delete')}
+            onPress={() => change({ deletedAt: new Date().toISOString() }, t('habits.deleted'))}
+          >
+            {false}
+          </Row>
         </RowGroup>
       </ScreenScroll>
       {editing && <HabitEditor habit={habit} onClose={() => setEditing(false)} />}

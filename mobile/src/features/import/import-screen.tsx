@@ -77,7 +77,13 @@ function ImportSteps(): ReactNode {
       <>
         {error && <Banner tone="danger" icon="alert-circle-outline" text={errorText(error)} />}
         <Instructions />
-        <Button icon="document-outline" label={t(online ? 'import.choose' : 'common.needsInternet')} disabled={!online} className="mt-5" onPress={choose} />
+        <Button
+          icon="document-outline"
+          label={t(online ? 'import.choose' : 'common.needsInternet')}
+          disabled={!online}
+          className="mt-5"
+          onPress={choose}
+        />
       </>
     );
   }

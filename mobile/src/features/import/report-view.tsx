@@ -1,7 +1,7 @@
-import { Pill } from '@/components/ui/chip';
 import type { ImportReport } from '@pora/core/model/import-report';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pill } from '@/components/ui/chip';
 import { Figures } from '@/components/ui/figures';
 import { Footnote, InfoRow, RowGroup, SectionLabel } from '@/components/ui/rows';
 
@@ -23,7 +23,15 @@ export function ReportView({ fileName, report }: { fileName: string; report: Imp
           <SectionLabel title={t('import.adjusted')} />
           <RowGroup>
             {notices.map(({ code, count, message, examples }) => (
-              <InfoRow key={code} icon="information-circle-outline" tone="warn" label={message} detail={examples.join(' · ') || undefined}><Pill label={String(count)} /></InfoRow>
+              <InfoRow
+                key={code}
+                icon="information-circle-outline"
+                tone="warn"
+                label={message}
+                detail={examples.join(' · ') || undefined}
+              >
+                <Pill label={String(count)} />
+              </InfoRow>
             ))}
           </RowGroup>
         </>

@@ -27,7 +27,10 @@ const GAP = 12;
 const PAGE_AFTER_MS = 800;
 
 const BoardCard = taskItem(task => (
-  <Touchable className="min-h-13 flex-row items-center gap-2 rounded-xl border border-hairline bg-raised px-3 py-2.5" onPress={() => openTask(task.id)}>
+  <Touchable
+    className="min-h-13 flex-row items-center gap-2 rounded-xl border border-hairline bg-raised px-3 py-2.5"
+    onPress={() => openTask(task.id)}
+  >
     <View className="flex-1">
       <TaskTitle task={task} />
       <TaskFacts task={task} known="column" />
@@ -59,7 +62,15 @@ function Column(column: ColumnProps): ReactNode {
         sections={[{ key: status, items: tasks, dropLabel: name, onDrop: (id, gap) => dropInto(column, id, gap) }]}
         Item={BoardCard}
         padding={COLUMN_PADDING}
-        empty={<Text variant="detail" tone="muted" className="m-1 rounded-xl border border-dashed border-outline p-5 text-center">{t('board.empty')}</Text>}
+        empty={(
+          <Text
+            variant="detail"
+            tone="muted"
+            className="m-1 rounded-xl border border-dashed border-outline p-5 text-center"
+          >
+            {t('board.empty')}
+          </Text>
+        )}
       />
     </Card>
   );

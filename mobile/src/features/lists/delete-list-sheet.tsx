@@ -12,7 +12,11 @@ export function DeleteListSheet({ list: { id, name }, onClose }: { list: Categor
   const count = usePlanner(planner => tasksByCategory(planner).get(id)?.length ?? 0);
   const remove = (tasks: 'move' | 'trash'): void => void saveWithUndo(deleteCategory(currentPlanner(), { id, tasks }, serverNow()), t('lists.deleted'));
   return (
-    <ConfirmSheet title={t('lists.deleteQuestion', { name })} text={count > 0 ? t('lists.deleteHint', { count }) : t('lists.deleteEmptyHint')} onClose={onClose}>
+    <ConfirmSheet
+      title={t('lists.deleteQuestion', { name })}
+      text={count > 0 ? t('lists.deleteHint', { count }) : t('lists.deleteEmptyHint')}
+      onClose={onClose}
+    >
       {count > 0 && <Button label={t('lists.moveToInbox')} onPress={() => remove('move')} />}
       <Button tone="danger" label={t(count > 0 ? 'lists.deleteWithTasks' : 'common.delete')} onPress={() => remove('trash')} />
     </ConfirmSheet>

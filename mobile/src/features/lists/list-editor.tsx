@@ -27,7 +27,14 @@ function ColourPicker({ look, onChange }: PickerProps): ReactNode {
   return (
     <View role="radiogroup" aria-label={t('lists.colour')} className="flex-row">
       {COLOUR_NAMES.map(color => (
-        <Touchable key={color} role="radio" aria-checked={color === look.color} aria-label={t(`lists.colours.${color}`)} className="h-11 flex-1 items-center justify-center rounded-full" onPress={() => onChange({ color })}>
+        <Touchable
+          key={color}
+          role="radio"
+          aria-checked={color === look.color}
+          aria-label={t(`lists.colours.${color}`)}
+          className="h-11 flex-1 items-center justify-center rounded-full"
+          onPress={() => onChange({ color })}
+        >
           <View className={`size-8 items-center justify-center rounded-full ${TONES[LIST_COLOURS[color]].solid}`}>
             {color === look.color && <Icon name="checkmark" tone="inverse" size={18} />}
           </View>
@@ -42,7 +49,14 @@ function IconPicker({ look, onChange }: PickerProps): ReactNode {
   return (
     <View role="radiogroup" aria-label={t('lists.icon')} className="flex-row flex-wrap">
       {[null, ...LIST_ICONS].map(icon => (
-        <Touchable key={icon} role="radio" aria-checked={icon === look.icon} aria-label={t(`lists.icons.${icon ?? 'plain'}`)} className="h-12 w-1/5 items-center justify-center rounded-xl" onPress={() => onChange({ icon })}>
+        <Touchable
+          key={icon}
+          role="radio"
+          aria-checked={icon === look.icon}
+          aria-label={t(`lists.icons.${icon ?? 'plain'}`)}
+          className="h-12 w-1/5 items-center justify-center rounded-xl"
+          onPress={() => onChange({ icon })}
+        >
           <View className={`rounded-2xl border-2 p-0.5 ${icon === look.icon ? TONES[listTone(look)].border : 'border-transparent'}`}>
             <IconTile name={listIcon({ ...look, icon, isInbox: false })} tone={icon === look.icon ? listTone(look) : 'muted'} />
           </View>
@@ -59,11 +73,23 @@ export function ListEditor({ list, kind = 'tasks', onClose }: { list?: Category;
   const siblings = lists.filter(other => other.kind === list?.kind && !other.isInbox);
   const fresh: Look = { kind, icon: null, color: COLOUR_NAMES[lists.length % COLOUR_NAMES.length] ?? 'violet' };
   return (
-    <NamedRecordSheet entity="category" record={list} defaults={fresh} label={t(list ? 'lists.edit' : 'lists.new')} nameLimit={LIMITS.categoryName} onClose={onClose}>
+    <NamedRecordSheet
+      entity="category"
+      record={list}
+      defaults={fresh}
+      label={t(list ? 'lists.edit' : 'lists.new')}
+      nameLimit={LIMITS.categoryName}
+      onClose={onClose}
+    >
       {(look, change) => (
         <>
           <SectionLabel title={t('lists.kindLabel')} />
-          <Segmented label={t('lists.kindLabel')} options={CATEGORY_KINDS.map(value => ({ value, label: t(`lists.kind.${value}`) }))} value={look.kind} onChange={next => change({ kind: next })} />
+          <Segmented
+            label={t('lists.kindLabel')}
+            options={CATEGORY_KINDS.map(value => ({ value, label: t(`lists.kind.${value}`) }))}
+            value={look.kind}
+            onChange={next => change({ kind: next })}
+          />
           <SectionLabel title={t('lists.colour')} />
           <ColourPicker look={look} onChange={change} />
           <SectionLabel title={t('lists.icon')} />

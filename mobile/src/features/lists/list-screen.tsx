@@ -49,12 +49,28 @@ function EmptyList({ list }: { list: Category }): ReactNode {
 function Rows({ list, tasks }: ContentProps): ReactNode {
   const open = tasks.filter(isOpen);
   const done = useDoneSection(tasks.filter(task => !isOpen(task)).sort(byLatestCompletion));
-  return <SectionedList sections={[{ key: 'open', items: open, onDrop: reorderAmong(open) }, done]} Item={ITEMS[list.kind]} padding={LIST_PADDING} empty={<EmptyList list={list} />} />;
+  return (
+    <SectionedList
+      sections={[{ key: 'open', items: open, onDrop: reorderAmong(open) }, done]}
+      Item={ITEMS[list.kind]}
+      padding={LIST_PADDING}
+      empty={<EmptyList list={list} />}
+    />
+  );
 }
 
 function Ideas({ list, tasks }: ContentProps): ReactNode {
   const columns = useIsWide() ? 3 : 2;
-  return <SectionedList look="cards" columns={columns} sections={[{ key: 'ideas', items: tasks, onDrop: reorderAmong(tasks) }]} Item={ITEMS.ideas} padding={CARD_PADDING} empty={<EmptyList list={list} />} />;
+  return (
+    <SectionedList
+      look="cards"
+      columns={columns}
+      sections={[{ key: 'ideas', items: tasks, onDrop: reorderAmong(tasks) }]}
+      Item={ITEMS.ideas}
+      padding={CARD_PADDING}
+      empty={<EmptyList list={list} />}
+    />
+  );
 }
 
 function ListContent({ list }: { list: Category }): ReactNode {
@@ -65,10 +81,22 @@ function ListContent({ list }: { list: Category }): ReactNode {
   const isBoard = kind === 'tasks' && view === 'board';
   const Content = kind === 'ideas' ? Ideas : Rows;
   const switcher = kind === 'tasks' && (
-    <Segmented label={t('lists.view')} options={CATEGORY_VIEWS.map(value => ({ value, label: t(`lists.views.${value}`) }))} value={view} onChange={next => save([{ entity: 'category', id, fields: { view: next } }])} />
+    <Segmented
+      label={t('lists.view')}
+      options={CATEGORY_VIEWS.map(value => ({ value, label: t(`lists.views.${value}`) }))}
+      value={view}
+      onChange={next => save([{ entity: 'category', id, fields: { view: next } }])}
+    />
   );
   return (
-    <Screen nested parent="/lists" fullWidth={isBoard} title={listName(list)} switcher={switcher} actions={!list.isInbox && <IconButton icon="create-outline" label={t('lists.edit')} onPress={() => setEditing(true)} />}>
+    <Screen
+      nested
+      parent="/lists"
+      fullWidth={isBoard}
+      title={listName(list)}
+      switcher={switcher}
+      actions={!list.isInbox && <IconButton icon="create-outline" label={t('lists.edit')} onPress={() => setEditing(true)} />}
+    >
       {kind === 'checklist' && <View className="px-5 pb-3"><Card><AddItemField label={t('lists.addItem')} fields={{ categoryId: id }} /></Card></View>}
       <DragArea>{isBoard ? <Board tasks={tasks} /> : <Content list={list} tasks={tasks} />}</DragArea>
       <AddButton nested categoryId={id} />

@@ -34,7 +34,15 @@ function ListRow({ id }: { id: string }): ReactNode {
   const tasks = tasksByCategory(planner).get(id) ?? [];
   const open = tasks.filter(isOpen).length;
   const count = { tasks: open, ideas: tasks.length, checklist: tasks.length && t('common.partOf', { part: tasks.length - open, total: tasks.length }) }[list.kind];
-  return <Row icon={listIcon(list)} tone={listTone(list)} label={listName(list)} value={count ? String(count) : undefined} onPress={() => router.push(`/list/${id}`)} />;
+  return (
+    <Row
+      icon={listIcon(list)}
+      tone={listTone(list)}
+      label={listName(list)}
+      value={count ? String(count) : undefined}
+      onPress={() => router.push(`/list/${id}`)}
+    />
+  );
 }
 
 function TagsAndTrash(): ReactNode {
@@ -49,12 +57,23 @@ function TagsAndTrash(): ReactNode {
       {tags.length === 0 && <Text variant="detail" tone="muted" className="px-1">{t('tags.none')}</Text>}
       <ChipWrap>
         {tags.slice(0, shown).map(({ tag, openCount }) => (
-          <Chip key={tag.id} tone="done" label={openCount > 0 ? `#${tag.name}  ${openCount}` : `#${tag.name}`} onPress={() => router.push(`/tag/${tag.id}`)} />
+          <Chip
+            key={tag.id}
+            tone="done"
+            label={openCount > 0 ? `#${tag.name}  ${openCount}` : `#${tag.name}`}
+            onPress={() => router.push(`/tag/${tag.id}`)}
+          />
         ))}
         {tags.length > shown && <Chip label={t('common.more', { count: tags.length - shown })} onPress={() => setShown(shown * 4)} />}
       </ChipWrap>
       <RowGroup className="mt-5">
-        <Row icon="trash-outline" tone="muted" label={t('trash.title')} value={trashed > 0 ? String(trashed) : undefined} onPress={() => router.push('/trash')} />
+        <Row
+          icon="trash-outline"
+          tone="muted"
+          label={t('trash.title')}
+          value={trashed > 0 ? String(trashed) : undefined}
+          onPress={() => router.push('/trash')}
+        />
       </RowGroup>
     </>
   );
@@ -73,7 +92,15 @@ export function ListsScreen(): ReactNode {
     return {
       key: kind,
       title: t(`lists.kinds.${kind}`),
-      action: items.length === 0 && <Button shape="smallLink" icon="add" label={t('lists.startOne')} aria-label={`${t('lists.startOne')}: ${t(`lists.kinds.${kind}`)}`} onPress={() => setCreating(kind)} />,
+      action: items.length === 0 && (
+        <Button
+          shape="smallLink"
+          icon="add"
+          label={t('lists.startOne')}
+          aria-label={`${t('lists.startOne')}: ${t(`lists.kinds.${kind}`)}`}
+          onPress={() => setCreating(kind)}
+        />
+      ),
       items,
       onDrop: (id, gap) => reorderAmong(movable)(id, Math.max(0, gap - (items.length - movable.length))),
     };
@@ -83,7 +110,12 @@ export function ListsScreen(): ReactNode {
     <Screen
       title={t('lists.title')}
       subtitle={t('lists.openTasks', { count: open })}
-      actions={[<HeaderLink key="search" to="search" />, <IconButton key="new" icon="add" label={t('lists.new')} onPress={() => setCreating('tasks')} />]}
+      actions={[<HeaderLink key="search" to="search" />, <IconButton
+        key="new"
+        icon="add"
+        label={t('lists.new')}
+        onPress={() => setCreating('tasks')}
+      />]}
     >
       <DragArea>
         <SectionedList sections={sections} Item={ListRow} padding={LIST_PADDING} footer={<TagsAndTrash />} />

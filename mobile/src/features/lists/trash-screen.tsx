@@ -26,7 +26,13 @@ function TrashedRow({ task }: { task: Task }): ReactNode {
   };
   return (
     <InfoRow icon="trash-outline" tone="muted" label={task.title} detail={t('trash.daysLeft', { count: daysLeftInTrash(task, serverNow()) })}>
-      <Button shape="smallLink" label={t('trash.restore')} aria-label={`${t('trash.restore')}: ${task.title}`} disabled={task.deletedAt === null} onPress={restore} />
+      <Button
+        shape="smallLink"
+        label={t('trash.restore')}
+        aria-label={`${t('trash.restore')}: ${task.title}`}
+        disabled={task.deletedAt === null}
+        onPress={restore}
+      />
     </InfoRow>
   );
 }
@@ -42,7 +48,12 @@ export function TrashScreen(): ReactNode {
     setAsking(false);
   };
   return (
-    <Screen nested parent="/lists" title={t('trash.title')} actions={tasks.length > 0 && <Button shape="link" tone="danger" label={t('trash.emptyIt')} onPress={() => setAsking(true)} />}>
+    <Screen
+      nested
+      parent="/lists"
+      title={t('trash.title')}
+      actions={tasks.length > 0 && <Button shape="link" tone="danger" label={t('trash.emptyIt')} onPress={() => setAsking(true)} />}
+    >
       <SectionedList
         sections={[{ key: 'trash', items: tasks }]}
         Item={TrashedItem}

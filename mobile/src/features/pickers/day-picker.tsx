@@ -13,7 +13,14 @@ export function DayPicker({ value, earliest, onChange }: Props): ReactNode {
     <MonthPager
       month={value ?? earliest ?? today}
       renderDay={(day, month) => (
-        <Touchable role="radio" aria-checked={day === value} aria-label={formatDay(day, 'fullWithYear')} disabled={day < (earliest ?? day)} className="min-h-11 items-center justify-center rounded-xl" onPress={() => onChange(day)}>
+        <Touchable
+          role="radio"
+          aria-checked={day === value}
+          aria-label={formatDay(day, 'fullWithYear')}
+          disabled={day < (earliest ?? day)}
+          className="min-h-11 items-center justify-center rounded-xl"
+          onPress={() => onChange(day)}
+        >
           <DayNumber day={day} {...dayMark(day, { month, today, selected: value })} />
         </Touchable>
       )}

@@ -45,7 +45,15 @@ export function DeadlineSheet({ value: { dueDate, dueTime }, onChange, onClose }
         <RowGroup>
           <SwitchRow icon="sunny-outline" tone="warn" label={t('dates.allDay')} on={dueTime === null} onChange={setAllDay} />
           <SheetRow icon="time-outline" label={t('time.title')} value={dueTime === null ? t('time.none') : formatTime(dueTime)}>
-            {close => <TimeSheet label={t('time.title')} value={dueTime} suggested={time} onChange={picked => onChange({ dueDate: day, dueTime: picked })} onClose={close} />}
+            {close => (
+              <TimeSheet
+                label={t('time.title')}
+                value={dueTime}
+                suggested={time}
+                onChange={picked => onChange({ dueDate: day, dueTime: picked })}
+                onClose={close}
+              />
+            )}
           </SheetRow>
         </RowGroup>
       </View>

@@ -55,8 +55,20 @@ export function NamedRecordSheet<Fields extends object>({ entity, record, defaul
 
   const finish = (): void => void (store() && onClose());
   return (
-    <Sheet label={label} footer={<Button label={t(record ? 'common.done' : 'common.create')} disabled={!isValid} onPress={finish} />} onClose={dismiss}>
-      <TextField label={t('common.name')} autoFocus={!record} value={text} error={error} onChangeText={setTyped} onSubmitEditing={finish} onBlur={record && store} />
+    <Sheet
+      label={label}
+      footer={<Button label={t(record ? 'common.done' : 'common.create')} disabled={!isValid} onPress={finish} />}
+      onClose={dismiss}
+    >
+      <TextField
+        label={t('common.name')}
+        autoFocus={!record}
+        value={text}
+        error={error}
+        onChangeText={setTyped}
+        onSubmitEditing={finish}
+        onBlur={record && store}
+      />
       {children(record ?? unsaved, change)}
       {asking && (
         <ConfirmSheet title={t('common.discardQuestion')} text={t('common.discardHint')} onClose={() => setAsking(false)}>

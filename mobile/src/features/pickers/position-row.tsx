@@ -13,11 +13,26 @@ export function PositionRow({ record, siblings }: { record: Task | Category; sib
   const { t } = useTranslation();
   const place = siblings.findIndex(each => each.id === record.id) + 1;
   return (
-    <InfoRow icon="swap-vertical-outline" tone="muted" label={t('position.title')} value={t('common.partOf', { part: place, total: siblings.length })}>
+    <InfoRow
+      icon="swap-vertical-outline"
+      tone="muted"
+      label={t('position.title')}
+      value={t('common.partOf', { part: place, total: siblings.length })}
+    >
       <View className="-my-1 -mr-2 flex-row">
         {(['up', 'down'] as const).map((direction) => {
           const edits = nudge(record, siblings, direction);
-          return <IconButton key={direction} bare icon={`arrow-${direction}`} tone="action" label={t(`position.${direction}`)} disabled={edits.length === 0} onPress={() => save(edits)} />;
+          return (
+            <IconButton
+              key={direction}
+              bare
+              icon={`arrow-${direction}`}
+              tone="action"
+              label={t(`position.${direction}`)}
+              disabled={edits.length === 0}
+              onPress={() => save(edits)}
+            />
+          );
         })}
       </View>
     </InfoRow>

@@ -25,7 +25,12 @@ export function AddButton({ categoryId, tag, dueDate, nested = false }: Props): 
   }, [categoryId, tag, dueDate]));
 
   return !useIsWide() && (
-    <Touchable aria-label={t('quickAdd.open')} className="absolute right-5 size-14 items-center justify-center rounded-full bg-fill shadow-lg" style={{ bottom: 16 + (nested ? insets.bottom : 0) }} onPress={openQuickAdd}>
+    <Touchable
+      aria-label={t('quickAdd.open')}
+      className="absolute right-5 size-14 items-center justify-center rounded-full bg-fill shadow-lg"
+      style={{ bottom: 16 + (nested ? insets.bottom : 0) }}
+      onPress={openQuickAdd}
+    >
       <Icon name="add" tone="filled" size={28} />
     </Touchable>
   );

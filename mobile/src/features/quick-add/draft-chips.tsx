@@ -49,11 +49,34 @@ export function DraftChips({ draft: { task, pick, drop }, refocus }: Props): Rea
     <ChipWrap>
       {task.dueDate === null
         ? <Chip icon="calendar-outline" label={t('task.deadline')} onPress={() => setPicking('deadline')} />
-        : <RemovableChip icon="calendar-outline" tone="action" label={deadlineText(task, today)} onChange={() => setPicking('deadline')} onRemove={removing('deadline')} />}
-      {task.repeatRule !== null && <RemovableChip icon="repeat-outline" tone="action" label={repeatText(task.repeatRule)} onRemove={removing('repeat')} />}
+        : (
+            <RemovableChip
+              icon="calendar-outline"
+              tone="action"
+              label={deadlineText(task, today)}
+              onChange={() => setPicking('deadline')}
+              onRemove={removing('deadline')}
+            />
+          )}
+      {task.repeatRule !== null && (
+        <RemovableChip
+          icon="repeat-outline"
+          tone="action"
+          label={repeatText(task.repeatRule)}
+          onRemove={removing('repeat')}
+        />
+      )}
       {task.priority === 0
         ? <Chip icon="flag-outline" label={t('task.priority')} onPress={() => setPicking('priority')} />
-        : <RemovableChip icon="flag" tone={PRIORITY_TONES[task.priority]} label={t(`priority.${task.priority}`)} onChange={() => setPicking('priority')} onRemove={removing('priority')} />}
+        : (
+            <RemovableChip
+              icon="flag"
+              tone={PRIORITY_TONES[task.priority]}
+              label={t(`priority.${task.priority}`)}
+              onChange={() => setPicking('priority')}
+              onRemove={removing('priority')}
+            />
+          )}
       {task.tags.map(tag => <RemovableChip key={tag} tone="done" label={`#${tag}`} onRemove={removing('tag', tag)} />)}
       {picking === 'deadline' && <DeadlineSheet value={task} onChange={pick} onClose={close} />}
       {picking === 'priority' && <PrioritySheet value={task.priority} onChange={priority => pick({ priority })} onClose={close} />}

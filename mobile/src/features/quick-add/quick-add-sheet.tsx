@@ -54,7 +54,12 @@ function Panel({ onClose, children }: { onClose: () => void; children: ReactNode
   return (
     <Overlay label={t('quickAdd.title')} onClose={onClose}>
       <View pointerEvents="box-none" className="flex-1 items-center justify-end wide:justify-start" style={{ paddingTop: insets.top + 24 }}>
-        <View className="w-full shrink rounded-t-3xl border border-hairline bg-card pt-3 wide:mt-32 wide:max-w-xl wide:rounded-3xl" style={{ paddingBottom: insets.bottom + 16 }}>{children}</View>
+        <View
+          className="w-full shrink rounded-t-3xl border border-hairline bg-card pt-3 wide:mt-32 wide:max-w-xl wide:rounded-3xl"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          {children}
+        </View>
       </View>
     </Overlay>
   );
@@ -106,19 +111,42 @@ function QuickAddForm({ preset }: { preset: Preset }): ReactNode {
   return (
     <Panel onClose={dismiss}>
       <ScrollView keyboardShouldPersistTaps="always" className="shrink grow-0" contentContainerClassName="px-5 pb-1">
-        <GrowingInput ref={input} autoFocus variant="lead" label={t('quickAdd.field')} placeholder={t('quickAdd.placeholder')} value={text} runs={tintedRuns(draft)} onChangeText={setText} onSubmit={submit} />
+        <GrowingInput
+          ref={input}
+          autoFocus
+          variant="lead"
+          label={t('quickAdd.field')}
+          placeholder={t('quickAdd.placeholder')}
+          value={text}
+          runs={tintedRuns(draft)}
+          onChangeText={setText}
+          onSubmit={submit}
+        />
         <TagSuggestions draft={draft} refocus={refocus} />
         <DraftChips draft={draft} refocus={refocus} />
       </ScrollView>
       <View className="px-5">
         {error !== undefined && <Footnote tone="danger">{error}</Footnote>}
         {task.title === '' && text.trim() !== '' && <Footnote>{t('quickAdd.needsTitle')}</Footnote>}
-        {held !== undefined && <Banner tone="info" icon="moon-outline" text={held} actions={[{ label: t('reminders.sendAnyway'), onPress: () => pick({ ignoreQuietHours: true }) }]} />}
+        {held !== undefined && (
+          <Banner
+            tone="info"
+            icon="moon-outline"
+            text={held}
+            actions={[{ label: t('reminders.sendAnyway'), onPress: () => pick({ ignoreQuietHours: true }) }]}
+          />
+        )}
         {voice.state === 'denied' && <MicrophoneDenied />}
         {voice.state === 'recording' || voice.state === 'transcribing' ? <VoiceBar voice={voice} /> : (
           <View className="flex-row flex-wrap items-center justify-end gap-x-2">
             <View className="min-w-24 flex-1 flex-row">
-              <Chip icon={`${listIcon(list)}-outline`} trailingIcon="chevron-down" label={listName(list)} aria-label={`${t('task.list')}, ${listName(list)}`} onPress={() => setPickingList(true)} />
+              <Chip
+                icon={`${listIcon(list)}-outline`}
+                trailingIcon="chevron-down"
+                label={listName(list)}
+                aria-label={`${t('task.list')}, ${listName(list)}`}
+                onPress={() => setPickingList(true)}
+              />
             </View>
             <MicrophoneButton voice={voice} />
             <Button shape="pill" label={t('common.save')} disabled={!canSave} onPress={submit} />

@@ -36,7 +36,13 @@ export function MicrophoneDenied(): ReactNode {
   const { t } = useTranslation();
   return Platform.OS === 'web'
     ? <Banner icon="mic-off-outline" text={t('voice.deniedInBrowser')} />
-    : <Banner icon="mic-off-outline" text={t('voice.deniedOnPhone')} actions={[{ label: t('settings.title'), onPress: () => void openSettings() }]} />;
+    : (
+        <Banner
+          icon="mic-off-outline"
+          text={t('voice.deniedOnPhone')}
+          actions={[{ label: t('settings.title'), onPress: () => void openSettings() }]}
+        />
+      );
 }
 
 function Meter({ recorder }: Pick<Voice, 'recorder'>): ReactNode {

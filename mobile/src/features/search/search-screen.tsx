@@ -50,14 +50,30 @@ function SearchBox({ filters, children }: { filters: Filters; children: ReactNod
   return (
     <>
       <View className="px-5 pb-1">
-        <TextField autoFocus icon="search-outline" label={t('search.field')} returnKeyType="search" autoCapitalize="none" autoCorrect={false} value={text} onChangeText={setText}>
+        <TextField
+          autoFocus
+          icon="search-outline"
+          label={t('search.field')}
+          returnKeyType="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={text}
+          onChangeText={setText}
+        >
           {text !== '' && <IconButton bare icon="close-circle" tone="muted" label={t('search.clear')} onPress={() => setText('')} />}
         </TextField>
       </View>
       {children}
       {answer.found.length > 0
         ? <View aria-live="polite" className="px-5"><SectionLabel title={t('search.found', { count: answer.found.length })} /></View>
-        : <EmptyState icon="search" tone={isAsked ? 'muted' : 'action'} title={t(isAsked ? 'search.nothing' : 'search.prompt')} hint={isAsked ? t('search.nothingHint') : undefined} />}
+        : (
+            <EmptyState
+              icon="search"
+              tone={isAsked ? 'muted' : 'action'}
+              title={t(isAsked ? 'search.nothing' : 'search.prompt')}
+              hint={isAsked ? t('search.nothingHint') : undefined}
+            />
+          )}
       <Results {...answer.found.length > 0 ? listed : answer} />
     </>
   );
@@ -72,10 +88,21 @@ export function SearchScreen(): ReactNode {
       <SearchBox filters={filters}>
         <ChipStrip>
           {STATUSES.map(status => (
-            <ToggleChip key={status} label={t(`status.${status}`)} checked={statuses.includes(status)} onPress={() => setFilters({ priorities, statuses: toggled(statuses, status) })} />
+            <ToggleChip
+              key={status}
+              label={t(`status.${status}`)}
+              checked={statuses.includes(status)}
+              onPress={() => setFilters({ priorities, statuses: toggled(statuses, status) })}
+            />
           ))}
           {PRIORITIES.map(priority => (
-            <ToggleChip key={priority} icon="flag-outline" label={t(`priority.${priority}`)} checked={priorities.includes(priority)} onPress={() => setFilters({ statuses, priorities: toggled(priorities, priority) })} />
+            <ToggleChip
+              key={priority}
+              icon="flag-outline"
+              label={t(`priority.${priority}`)}
+              checked={priorities.includes(priority)}
+              onPress={() => setFilters({ statuses, priorities: toggled(priorities, priority) })}
+            />
           ))}
         </ChipStrip>
       </SearchBox>

@@ -28,7 +28,13 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <ConfirmSheet title={t('account.deleteQuestion')} text={t('account.deleteHint')} onClose={onClose}>
       <TextField label={t('account.typeWord', { word })} autoCapitalize="characters" autoCorrect={false} value={typed} onChangeText={setTyped} />
-      <Button tone="danger" label={t('account.deleteForGood')} disabled={fold(typed.trim()) !== fold(word)} busy={deletion.isPending} onPress={deletion.mutate} />
+      <Button
+        tone="danger"
+        label={t('account.deleteForGood')}
+        disabled={fold(typed.trim()) !== fold(word)}
+        busy={deletion.isPending}
+        onPress={deletion.mutate}
+      />
     </ConfirmSheet>
   );
 }

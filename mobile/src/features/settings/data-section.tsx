@@ -20,7 +20,14 @@ export function DataSection(): ReactNode {
   return (
     <RowGroup>
       <Row icon="download-outline" tone="info" label={t('import.title')} onPress={() => router.push('/settings/import')} />
-      <Row icon="share-outline" tone="done" label={t('settings.export')} value={exporting.isPending ? t('common.loading') : undefined} disabled={exporting.isPending} onPress={exporting.mutate} />
+      <Row
+        icon="share-outline"
+        tone="done"
+        label={t('settings.export')}
+        value={exporting.isPending ? t('common.loading') : undefined}
+        disabled={exporting.isPending}
+        onPress={exporting.mutate}
+      />
       <Row icon="calendar-outline" label={t('feed.title')} onPress={() => router.push('/settings/calendar-feed')} />
     </RowGroup>
   );

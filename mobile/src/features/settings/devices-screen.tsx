@@ -31,7 +31,14 @@ function DeviceRow({ id, device, lastSeenAt, current }: SignedInDevice): ReactNo
   const detail = current ? t('devices.current') : t('devices.lastSeen', { day: shortDay(lastSeen, today) });
   return (
     <InfoRow icon={ICONS[device] ?? 'globe-outline'} tone={current ? 'done' : 'info'} label={label} detail={detail}>
-      <Button shape="smallLink" tone="danger" label={t('account.signOut')} aria-label={`${t('account.signOut')}: ${label}, ${detail}`} busy={signOut.busy || revoke.isPending} onPress={current ? signOut.start : revoke.mutate} />
+      <Button
+        shape="smallLink"
+        tone="danger"
+        label={t('account.signOut')}
+        aria-label={`${t('account.signOut')}: ${label}, ${detail}`}
+        busy={signOut.busy || revoke.isPending}
+        onPress={current ? signOut.start : revoke.mutate}
+      />
       {signOut.question}
     </InfoRow>
   );

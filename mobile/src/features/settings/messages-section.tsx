@@ -34,8 +34,20 @@ function QuietHoursSheet({ onClose }: { onClose: () => void }): ReactNode {
       <RowGroup>
         <SwitchRow icon="moon-outline" tone="info" label={t('settings.holdMessages')} on={on} onChange={turn} />
         {on && (['quietStart', 'quietEnd'] as const).map(field => (
-          <SheetRow key={field} icon={field === 'quietStart' ? 'bed-outline' : 'alarm-outline'} label={t(`settings.${field}`)} value={formatTime(settings[field])}>
-            {close => <TimeSheet label={t(`settings.${field}`)} value={settings[field]} onChange={time => saveSettings({ [field]: time })} onClose={close} />}
+          <SheetRow
+            key={field}
+            icon={field === 'quietStart' ? 'bed-outline' : 'alarm-outline'}
+            label={t(`settings.${field}`)}
+            value={formatTime(settings[field])}
+          >
+            {close => (
+              <TimeSheet
+                label={t(`settings.${field}`)}
+                value={settings[field]}
+                onChange={time => saveSettings({ [field]: time })}
+                onClose={close}
+              />
+            )}
           </SheetRow>
         ))}
       </RowGroup>
@@ -51,12 +63,32 @@ export function MessagesSection(): ReactNode {
   return (
     <RowGroup>
       {DIGESTS.map(({ field, ...look }) => (
-        <OptionalTimeRow key={field} {...look} label={t(`settings.${field}`)} detail={heldDailyText(currentPlanner(), settings[field])} time={settings[field]} defaultTime={DEFAULT_SETTINGS[field]} onChange={time => saveSettings({ [field]: time })} />
+        <OptionalTimeRow
+          key={field}
+          {...look}
+          label={t(`settings.${field}`)}
+          detail={heldDailyText(currentPlanner(), settings[field])}
+          time={settings[field]}
+          defaultTime={DEFAULT_SETTINGS[field]}
+          onChange={time => saveSettings({ [field]: time })}
+        />
       ))}
-      <SheetRow icon="moon-outline" tone="info" label={t('settings.quietHours')} value={quietStart === quietEnd ? t('common.off') : `${formatTime(quietStart)}–${formatTime(quietEnd)}`}>
+      <SheetRow
+        icon="moon-outline"
+        tone="info"
+        label={t('settings.quietHours')}
+        value={quietStart === quietEnd ? t('common.off') : `${formatTime(quietStart)}–${formatTime(quietEnd)}`}
+      >
         {close => <QuietHoursSheet onClose={close} />}
       </SheetRow>
-      <SwitchRow icon="chatbubble-ellipses-outline" tone="done" label={t('settings.chatCapture')} detail={t('settings.chatCaptureHint')} on={chatCapture} onChange={on => saveSettings({ chatCapture: on })} />
+      <SwitchRow
+        icon="chatbubble-ellipses-outline"
+        tone="done"
+        label={t('settings.chatCapture')}
+        detail={t('settings.chatCaptureHint')}
+        on={chatCapture}
+        onChange={on => saveSettings({ chatCapture: on })}
+      />
     </RowGroup>
   );
 }

@@ -28,12 +28,36 @@ function GeneralSection(): ReactNode {
         {close => <ZoneSheet value={timeZone} onChange={next => saveUser({ timeZone: next })} onClose={close} />}
       </SheetRow>
       <SheetRow icon="language-outline" tone="info" label={t('settings.language')} value={LANGUAGE_NAMES[language]}>
-        {close => <ChoiceSheet label={t('settings.language')} choices={LANGUAGES.map(id => ({ id, label: LANGUAGE_NAMES[id] }))} value={language} onChange={next => saveUser({ language: next })} onClose={close} />}
+        {close => (
+          <ChoiceSheet
+            label={t('settings.language')}
+            choices={LANGUAGES.map(id => ({ id, label: LANGUAGE_NAMES[id] }))}
+            value={language}
+            onChange={next => saveUser({ language: next })}
+            onClose={close}
+          />
+        )}
       </SheetRow>
       <SheetRow icon="contrast-outline" tone="pink" label={t('settings.theme')} value={t(`settings.themes.${theme}`)}>
-        {close => <ChoiceSheet label={t('settings.theme')} choices={THEMES.map(id => ({ id, label: t(`settings.themes.${id}`) }))} value={theme} onChange={next => saveSettings({ theme: next })} onClose={close} />}
+        {close => (
+          <ChoiceSheet
+            label={t('settings.theme')}
+            choices={THEMES.map(id => ({ id, label: t(`settings.themes.${id}`) }))}
+            value={theme}
+            onChange={next => saveSettings({ theme: next })}
+            onClose={close}
+          />
+        )}
       </SheetRow>
-      {ai && <SwitchRow icon="sparkles-outline" label={t('settings.ai')} detail={t('ai.sends')} on={aiEnabled} onChange={on => saveUser({ aiEnabled: on })} />}
+      {ai && (
+        <SwitchRow
+          icon="sparkles-outline"
+          label={t('settings.ai')}
+          detail={t('ai.sends')}
+          on={aiEnabled}
+          onChange={on => saveUser({ aiEnabled: on })}
+        />
+      )}
     </RowGroup>
   );
 }

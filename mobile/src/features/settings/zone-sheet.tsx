@@ -35,11 +35,24 @@ export function ZoneSheet({ value, onChange, onClose }: PickerProps<string>): Re
       {zones.length === 0 ? <EmptyState icon="globe" tone="muted" title={t('search.nothing')} hint={t('settings.noCityHint')} /> : (
         <RowGroup role="radiogroup" aria-label={t('settings.timeZone')} className="mt-3">
           {zones.slice(0, shown).filter(timeIn).map(zone => (
-            <ChoiceRow key={zone} label={zoneCity(zone)} value={timeIn(zone)} checked={zoneCity(zone) === zoneCity(value)} onPress={() => pick(zone)} />
+            <ChoiceRow
+              key={zone}
+              label={zoneCity(zone)}
+              value={timeIn(zone)}
+              checked={zoneCity(zone) === zoneCity(value)}
+              onPress={() => pick(zone)}
+            />
           ))}
         </RowGroup>
       )}
-      {zones.length > shown && <Button shape="link" label={t('common.more', { count: zones.length - shown })} className="mt-2" onPress={() => setShown(shown * 3)} />}
+      {zones.length > shown && (
+        <Button
+          shape="link"
+          label={t('common.more', { count: zones.length - shown })}
+          className="mt-2"
+          onPress={() => setShown(shown * 3)}
+        />
+      )}
     </Sheet>
   );
 }

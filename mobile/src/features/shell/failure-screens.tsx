@@ -17,7 +17,13 @@ export function FailureScreen({ title, hint, action }: { title: string; hint: st
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
-  return <FailureScreen title={t('failure.notFound')} hint={t('failure.notFoundHint')} action={{ label: t('failure.goToToday'), onPress: () => router.dismissTo('/') }} />;
+  return (
+    <FailureScreen
+      title={t('failure.notFound')}
+      hint={t('failure.notFoundHint')}
+      action={{ label: t('failure.goToToday'), onPress: () => router.dismissTo('/') }}
+    />
+  );
 }
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {

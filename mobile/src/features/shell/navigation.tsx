@@ -29,7 +29,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         const selected = route === state.routes[state.index]?.name;
         const tone = selected ? 'action' : 'muted';
         return (
-          <Touchable key={name} role="tab" aria-selected={selected} aria-label={t(`${name}.title`)} className="h-15 min-w-12 grow items-center justify-center gap-1" onPress={() => navigation.navigate(route, state.routes.find(each => each.name === route)?.params)}>
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            aria-label={t(`${name}.title`)}
+            className="h-15 min-w-12 grow items-center justify-center gap-1"
+            onPress={() => navigation.navigate(route, state.routes.find(each => each.name === route)?.params)}
+          >
             <Icon name={selected ? icon : `${icon}-outline`} tone={tone} size={23} />
             <Text variant="tiny" tone={tone} numberOfLines={1}>{t(`${name}.title`)}</Text>
           </Touchable>
@@ -43,7 +50,12 @@ type RailItemProps = { label: string; icon: IconName; tone: 'muted' | 'action' |
 
 function RailItem({ label, icon, tone, shortcut, onPress }: RailItemProps): ReactNode {
   return (
-    <Touchable aria-label={label} aria-current={tone === 'action'} className={`min-h-11 flex-row items-center gap-3 rounded-xl px-3 ${tone === 'muted' ? 'web:hover:bg-raised' : TONES[tone].soft}`} onPress={onPress}>
+    <Touchable
+      aria-label={label}
+      aria-current={tone === 'action'}
+      className={`min-h-11 flex-row items-center gap-3 rounded-xl px-3 ${tone === 'muted' ? 'web:hover:bg-raised' : TONES[tone].soft}`}
+      onPress={onPress}
+    >
       <Icon name={icon} tone={tone} />
       <Text variant="strong" tone={tone} className="flex-1">{label}</Text>
       {Platform.OS === 'web' && <Text variant="detail" tone={tone}>{shortcut}</Text>}
@@ -68,7 +80,13 @@ export function SideRail(): ReactNode {
       <RailItem label={t('search.title')} icon="search-outline" tone={toneAt('/search')} shortcut="/" onPress={() => router.navigate('/search')} />
       <View className="my-2 h-px bg-hairline" />
       {TABS.map(({ name, path, icon }) => (
-        <RailItem key={name} label={t(`${name}.title`)} icon={here === path ? icon : `${icon}-outline`} tone={toneAt(path)} onPress={() => openTab(path)} />
+        <RailItem
+          key={name}
+          label={t(`${name}.title`)}
+          icon={here === path ? icon : `${icon}-outline`}
+          tone={toneAt(path)}
+          onPress={() => openTab(path)}
+        />
       ))}
       <View className="flex-1" />
       <RailItem label={t('settings.title')} icon="settings-outline" tone={toneAt('/settings')} onPress={() => router.navigate('/settings')} />

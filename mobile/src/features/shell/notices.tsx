@@ -21,7 +21,13 @@ function BotPaused(): ReactNode {
   const version = usePlanner(planner => userOf(planner).version);
   const { data } = useQuery({ queryKey: ['bot-status', version], queryFn: channel.status, placeholderData: keepPreviousData });
   return data?.active === false
-    && <Banner icon="notifications-off" text={t('notices.botPaused')} actions={[{ label: t('common.open'), onPress: () => void openLink(data.botUrl) }]} />;
+    && (
+      <Banner
+        icon="notifications-off"
+        text={t('notices.botPaused')}
+        actions={[{ label: t('common.open'), onPress: () => void openLink(data.botUrl) }]}
+      />
+    );
 }
 
 function ZoneChanged(): ReactNode {

@@ -13,8 +13,15 @@ export function OpeningScreen(): ReactNode {
   const loadFailed = usePlannerStore(state => state.loadFailed);
   const unreachable = usePlannerStore(state => state.unreachable);
   const isSlow = useHasLasted(true, 700);
-  if (loadFailed || unreachable)
-    return <FailureScreen title={t('failure.cannotOpen')} hint={t(loadFailed ? 'failure.storage' : 'errors.network')} action={{ label: t('common.retry'), onPress: reopenPlanner }} />;
+  if (loadFailed || unreachable) {
+    return (
+      <FailureScreen
+        title={t('failure.cannotOpen')}
+        hint={t(loadFailed ? 'failure.storage' : 'errors.network')}
+        action={{ label: t('common.retry'), onPress: reopenPlanner }}
+      />
+    );
+  }
   return isSlow && (
     <View className="flex-1 items-center justify-center bg-page">
       <Logo size={72} />

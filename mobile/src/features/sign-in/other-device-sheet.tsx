@@ -21,7 +21,17 @@ function MailForm({ signIn }: { signIn: SignIn }): ReactNode {
   return (
     <>
       <SectionLabel title={t('welcome.byMail')} />
-      <TextField icon="mail-outline" label={t('welcome.email')} inputMode="email" autoComplete="email" autoCapitalize="none" value={email} error={signIn.failure} onChangeText={setEmail} onSubmitEditing={send} />
+      <TextField
+        icon="mail-outline"
+        label={t('welcome.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        value={email}
+        error={signIn.failure}
+        onChangeText={setEmail}
+        onSubmitEditing={send}
+      />
       <Button tone="action" label={t('welcome.sendLink')} disabled={address === ''} busy={signIn.requesting} className="mt-3" onPress={send} />
       <Footnote tone={sentTo ? 'done' : 'muted'}>{sentTo ? t('welcome.mailSent', { address: sentTo }) : t('welcome.mailNotKept')}</Footnote>
     </>
@@ -34,7 +44,14 @@ export function OtherDeviceSheet({ signIn, onClose }: { signIn: SignIn; onClose:
   const retry = { label: t('common.retry'), onPress: () => void signIn.requestLink().catch(() => {}) };
   return (
     <Sheet label={t('welcome.otherDevice')} onClose={onClose}>
-      {signIn.botUrl === undefined ? <Banner tone="danger" icon="alert-circle-outline" text={signIn.failure ?? t('common.loading')} actions={[retry]} /> : (
+      {signIn.botUrl === undefined ? (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          text={signIn.failure ?? t('common.loading')}
+          actions={[retry]}
+        />
+      ) : (
         <>
           <View className="items-center gap-4 py-2">
             <QrCode label={t('welcome.qr')} text={signIn.botUrl} />

@@ -52,7 +52,12 @@ export function WelcomeScreen(): ReactNode {
   const showQr = (): void => void link().then(() => setShowsQr(true), () => {});
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" className="bg-page" contentContainerClassName="grow justify-center" contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      className="bg-page"
+      contentContainerClassName="grow justify-center"
+      contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
       <View role="main" className="w-full max-w-md grow self-center p-5 wide:max-h-200">
         <View className="self-end">
           <Segmented label={t('settings.language')} options={LANGUAGE_OPTIONS} value={currentLanguage()} onChange={applyLanguage} />
@@ -61,9 +66,20 @@ export function WelcomeScreen(): ReactNode {
         {!online && <Banner icon="cloud-offline-outline" text={t('welcome.offline')} />}
         {online && signIn.failure !== undefined && !signIn.botUrl && <Banner tone="danger" icon="alert-circle-outline" text={signIn.failure} />}
         {online && signIn.botUrl !== undefined && (
-          <Banner tone="action" icon="chatbubble-ellipses-outline" text={t('welcome.waiting')} actions={[{ label: t('common.cancel'), onPress: signIn.cancel }]} />
+          <Banner
+            tone="action"
+            icon="chatbubble-ellipses-outline"
+            text={t('welcome.waiting')}
+            actions={[{ label: t('common.cancel'), onPress: signIn.cancel }]}
+          />
         )}
-        <Button icon="paper-plane" label={t(signIn.botUrl ? 'welcome.openAgain' : 'welcome.signIn')} disabled={!online} busy={signIn.requesting} onPress={openTelegram} />
+        <Button
+          icon="paper-plane"
+          label={t(signIn.botUrl ? 'welcome.openAgain' : 'welcome.signIn')}
+          disabled={!online}
+          busy={signIn.requesting}
+          onPress={openTelegram}
+        />
         <Button shape="link" label={t('welcome.otherDevice')} disabled={!online} className="mt-2" onPress={showQr} />
         <Text variant="detail" tone="muted" className="py-2 text-center">{t('welcome.free')}</Text>
       </View>

@@ -43,14 +43,40 @@ export function BarChart({ days }: { days: DayCount[] }): ReactNode {
       </Svg>
       <View className="absolute inset-x-0 flex-row" style={{ height: HEIGHT }}>
         {days.map(({ day, count }, index) => (
-          <View key={day} accessible role="img" aria-label={t('stats.dayCount', { day: index === last ? t('dates.today') : formatDay(day, 'full'), count })} className="flex-1 items-center justify-end" style={{ paddingBottom: barHeight(count) + 4 }}>
-            {count > 0 && (hasRoom || index === peak || index === last) && <Text variant={isWeek ? 'detail' : 'tiny'} tone="muted" maxFontSizeMultiplier={1.2} className="w-10 text-center">{count}</Text>}
+          <View
+            key={day}
+            accessible
+            role="img"
+            aria-label={t('stats.dayCount', { day: index === last ? t('dates.today') : formatDay(day, 'full'), count })}
+            className="flex-1 items-center justify-end"
+            style={{ paddingBottom: barHeight(count) + 4 }}
+          >
+            {count > 0 && (hasRoom || index === peak || index === last) && (
+              <Text
+                variant={isWeek ? 'detail' : 'tiny'}
+                tone="muted"
+                maxFontSizeMultiplier={1.2}
+                className="w-10 text-center"
+              >
+                {count}
+              </Text>
+            )}
           </View>
         ))}
       </View>
       <View aria-hidden className="mt-2 flex-row justify-between">
         {isWeek
-          ? days.map(({ day }) => <Text key={day} variant="detail" tone="muted" maxFontSizeMultiplier={1.3} className="flex-1 text-center">{formatDay(day, 'weekdayShort')}</Text>)
+          ? days.map(({ day }) => (
+              <Text
+                key={day}
+                variant="detail"
+                tone="muted"
+                maxFontSizeMultiplier={1.3}
+                className="flex-1 text-center"
+              >
+                {formatDay(day, 'weekdayShort')}
+              </Text>
+            ))
           : days.filter((_, index) => index % 10 === 0 || index === last).map(({ day }) => <Text key={day} variant="detail" tone="muted" maxFontSizeMultiplier={1.2}>{formatDay(day, 'short')}</Text>)}
       </View>
     </View>

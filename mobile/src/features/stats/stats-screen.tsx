@@ -29,7 +29,14 @@ export function StatsScreen(): ReactNode {
     <Screen
       title={t('stats.title')}
       subtitle={dayRange(plusDays(today, 1 - length), today, today)}
-      switcher={<Segmented label={t('stats.period')} options={[7, 30].map(count => ({ value: count, label: t('span.days', { count }) }))} value={length} onChange={setLength} />}
+      switcher={(
+        <Segmented
+          label={t('stats.period')}
+          options={[7, 30].map(count => ({ value: count, label: t('span.days', { count }) }))}
+          value={length}
+          onChange={setLength}
+        />
+      )}
     >
       <ScreenScroll>
         <Figures figures={[

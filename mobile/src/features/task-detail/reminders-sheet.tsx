@@ -62,14 +62,33 @@ function ReminderOptions({ task, dueDate }: { task: Task; dueDate: Day }): React
     <>
       <RowGroup>
         {offsets.map(offset => (
-          <ChoiceRow key={offset} role="checkbox" label={reminderText(task, offset)} value={firesAt(offset)} checked={task.reminderOffsets.includes(offset)} onPress={() => toggle(offset)} />
+          <ChoiceRow
+            key={offset}
+            role="checkbox"
+            label={reminderText(task, offset)}
+            value={firesAt(offset)}
+            checked={task.reminderOffsets.includes(offset)}
+            onPress={() => toggle(offset)}
+          />
         ))}
       </RowGroup>
       <SectionLabel title={t('reminders.nag')} />
-      <Segmented label={t('reminders.nag')} options={nagOptions} value={task.nagMinutes ?? 0} onChange={minutes => save(editTask(task.id, { nagMinutes: minutes || null }))} />
+      <Segmented
+        label={t('reminders.nag')}
+        options={nagOptions}
+        value={task.nagMinutes ?? 0}
+        onChange={minutes => save(editTask(task.id, { nagMinutes: minutes || null }))}
+      />
       {task.nagMinutes !== null && <Footnote>{t('reminders.nagHint', { span: spanText(task.nagMinutes) })}</Footnote>}
       <RowGroup className="mt-4">
-        <SwitchRow icon="moon-outline" tone="info" label={t('reminders.evenInQuietHours')} detail={held} on={task.ignoreQuietHours} onChange={ignoreQuietHours => save(editTask(task.id, { ignoreQuietHours }))} />
+        <SwitchRow
+          icon="moon-outline"
+          tone="info"
+          label={t('reminders.evenInQuietHours')}
+          detail={held}
+          on={task.ignoreQuietHours}
+          onChange={ignoreQuietHours => save(editTask(task.id, { ignoreQuietHours }))}
+        />
       </RowGroup>
     </>
   );

@@ -57,8 +57,19 @@ function RepeatOptions({ repeat, due, onChange }: OptionsProps): ReactNode {
         </RowGroup>
       )}
       <RowGroup>
-        <SwitchRow icon="checkmark-done-outline" tone="done" label={t('repeat.fromDone')} on={repeat.fromDone} onChange={fromDone => onChange({ ...repeat, fromDone })} />
-        <SheetRow icon="stop-circle-outline" tone="danger" label={t('repeat.ends')} value={repeat.until === null ? t('repeat.neverEnds') : shortDay(repeat.until, today)}>
+        <SwitchRow
+          icon="checkmark-done-outline"
+          tone="done"
+          label={t('repeat.fromDone')}
+          on={repeat.fromDone}
+          onChange={fromDone => onChange({ ...repeat, fromDone })}
+        />
+        <SheetRow
+          icon="stop-circle-outline"
+          tone="danger"
+          label={t('repeat.ends')}
+          value={repeat.until === null ? t('repeat.neverEnds') : shortDay(repeat.until, today)}
+        >
           {close => <EndSheet repeat={repeat} due={due} onChange={onChange} onClose={close} />}
         </SheetRow>
       </RowGroup>
@@ -85,7 +96,12 @@ export function RepeatSheet({ task, onClose }: { task: Task; onClose: () => void
   return (
     <Sheet label={t('repeat.title')} footer={<Button label={t('common.done')} onPress={onClose} />} onClose={onClose}>
       <View className="gap-3">
-        <Segmented label={t('repeat.title')} options={UNITS.map(value => ({ value, label: t(`repeat.unit.${value}`) }))} value={repeat?.unit ?? 'never'} onChange={pickUnit} />
+        <Segmented
+          label={t('repeat.title')}
+          options={UNITS.map(value => ({ value, label: t(`repeat.unit.${value}`) }))}
+          value={repeat?.unit ?? 'never'}
+          onChange={pickUnit}
+        />
         {repeat && (
           <>
             <RepeatOptions repeat={repeat} due={due} onChange={change} />

@@ -30,15 +30,44 @@ export function TagsSheet({ taskId, onClose }: { taskId: string; onClose: () => 
   }
 
   return (
-    <Sheet label={t('tags.title')} footer={<Button label={t('common.done')} onPress={() => add(typed) && onClose()} />} onClose={() => (error !== undefined || add(typed)) && onClose()}>
+    <Sheet
+      label={t('tags.title')}
+      footer={<Button label={t('common.done')} onPress={() => add(typed) && onClose()} />}
+      onClose={() => (error !== undefined || add(typed)) && onClose()}
+    >
       <View className="gap-3">
-        <TextField icon="pricetag-outline" label={t('tags.field')} autoCapitalize="none" autoCorrect={false} blurOnSubmit={false} value={text} error={error} onChangeText={setText} onSubmitEditing={() => add(typed)} />
+        <TextField
+          icon="pricetag-outline"
+          label={t('tags.field')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          blurOnSubmit={false}
+          value={text}
+          error={error}
+          onChangeText={setText}
+          onSubmitEditing={() => add(typed)}
+        />
         <View className="min-h-22">
           <ChipWrap>
             {tags.map(({ id, name }) => (
-              <Chip key={id} tone="done" trailingIcon="close" label={`#${name}`} aria-label={t('common.remove', { name: `#${name}` })} onPress={() => save(removeTag(planner, { taskId, tagId: id }, new Date()))} />
+              <Chip
+                key={id}
+                tone="done"
+                trailingIcon="close"
+                label={`#${name}`}
+                aria-label={t('common.remove', { name: `#${name}` })}
+                onPress={() => save(removeTag(planner, { taskId, tagId: id }, new Date()))}
+              />
             ))}
-            {[...offered].map(name => <Chip key={name} icon="add" label={`#${name}`} aria-label={t('tags.add', { name })} onPress={() => add(name)} />)}
+            {[...offered].map(name => (
+              <Chip
+                key={name}
+                icon="add"
+                label={`#${name}`}
+                aria-label={t('tags.add', { name })}
+                onPress={() => add(name)}
+              />
+            ))}
           </ChipWrap>
         </View>
       </View>

@@ -75,7 +75,16 @@ export function TaskActions({ task }: { task: Task }): ReactNode {
   const siblings = siblingsOf(planner, task);
   return (skip.length > 0 || siblings.length > 1) && (
     <RowGroup className="mt-5">
-      {skip.length > 0 && <Row icon="play-skip-forward-outline" tone="done" label={t('repeat.skip')} onPress={() => saveWithUndo(skip, t('repeat.skipped'))}>{false}</Row>}
+      {skip.length > 0 && (
+        <Row
+          icon="play-skip-forward-outline"
+          tone="done"
+          label={t('repeat.skip')}
+          onPress={() => saveWithUndo(skip, t('repeat.skipped'))}
+        >
+          {false}
+        </Row>
+      )}
       {siblings.length > 1 && <PositionRow record={task} siblings={siblings} />}
     </RowGroup>
   );

@@ -54,7 +54,12 @@ function TaskDetail({ task, onDelete }: { task: Task; onDelete: () => void }): R
       {task.reminderFailedAt !== null && task.status !== 'done' && <Banner tone="danger" icon="alert-circle-outline" text={t('reminders.failed')} />}
       {list.kind === 'tasks' && (
         <View className="mb-3">
-          <Segmented label={t('task.status')} options={STATUSES.map(value => ({ value, label: t(`status.${value}`) }))} value={task.status} onChange={status => changeStatus(task, status)} />
+          <Segmented
+            label={t('task.status')}
+            options={STATUSES.map(value => ({ value, label: t(`status.${value}`) }))}
+            value={task.status}
+            onChange={status => changeStatus(task, status)}
+          />
         </View>
       )}
       {!isFirstFrame && (

@@ -73,7 +73,12 @@ export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactN
 export function PriorityFlag({ task }: { task: Task }): ReactNode {
   const tone = PRIORITY_TONES[task.priority];
   return task.priority > 0 && isOpen(task) && (
-    <View accessible role="img" aria-label={i18n.t('priority.named', { name: i18n.t(`priority.${task.priority}`) })} className="flex-row items-center gap-0.5">
+    <View
+      accessible
+      role="img"
+      aria-label={i18n.t('priority.named', { name: i18n.t(`priority.${task.priority}`) })}
+      className="flex-row items-center gap-0.5"
+    >
       <Icon name="flag" tone={tone} size={13} />
       <Text variant="detailStrong" tone={tone}>{task.priority}</Text>
     </View>

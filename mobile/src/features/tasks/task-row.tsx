@@ -20,7 +20,16 @@ export function taskItem(draw: (task: Task) => ReactNode): ItemView {
 }
 
 export function TaskCheck({ task, shape, className }: { task: Task; shape?: 'box'; className: string }): ReactNode {
-  return <CheckCircle label={task.title} checked={task.status === 'done'} tone={PRIORITY_TONES[task.priority]} shape={shape} className={className} onPress={() => toggleDone(task)} />;
+  return (
+    <CheckCircle
+      label={task.title}
+      checked={task.status === 'done'}
+      tone={PRIORITY_TONES[task.priority]}
+      shape={shape}
+      className={className}
+      onPress={() => toggleDone(task)}
+    />
+  );
 }
 
 export function TaskTitle({ task }: { task: Task }): ReactNode {

@@ -11,7 +11,14 @@ export function useDoneSection(tasks: readonly Task[]): Section {
   return {
     key: 'done',
     title: `${t('task.completedSection')} · ${tasks.length}`,
-    action: tasks.length > 0 && <Button shape="smallLink" label={t(open ? 'common.hide' : 'common.show')} aria-expanded={open} onPress={() => setOpen(!open)} />,
+    action: tasks.length > 0 && (
+      <Button
+        shape="smallLink"
+        label={t(open ? 'common.hide' : 'common.show')}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+      />
+    ),
     items: open ? tasks : [],
   };
 }

@@ -48,7 +48,12 @@ function Progress({ done, total, streak }: { done: number; total: number; streak
 function NothingLeft({ state }: { state: 'first' | 'free' | 'finished' }): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={state === 'finished' ? 'checkmark-done' : 'sunny'} tone={state === 'finished' ? 'done' : 'action'} title={t(`today.empty.${state}`)} hint={state === 'first' ? t('today.empty.firstHint') : undefined}>
+    <EmptyState
+      icon={state === 'finished' ? 'checkmark-done' : 'sunny'}
+      tone={state === 'finished' ? 'done' : 'action'}
+      title={t(`today.empty.${state}`)}
+      hint={state === 'first' ? t('today.empty.firstHint') : undefined}
+    >
       <Button shape="pill" tone={state === 'first' ? 'filled' : 'action'} label={t('today.empty.plan')} onPress={openQuickAdd} />
       {state === 'first' && <Button shape="link" label={t('today.empty.import')} onPress={() => router.push('/settings/import')} />}
     </EmptyState>
@@ -85,7 +90,11 @@ export function TodayScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('today.title')} subtitle={formatDay(now.day, 'full')} actions={[<HeaderLink key="search" to="search" />, <HeaderLink key="settings" to="settings" />]}>
+    <Screen
+      title={t('today.title')}
+      subtitle={formatDay(now.day, 'full')}
+      actions={[<HeaderLink key="search" to="search" />, <HeaderLink key="settings" to="settings" />]}
+    >
       <SectionedList sections={sections} Item={TodayItem} padding={LIST_PADDING} header={header} />
       <AddButton dueDate={now.day} />
     </Screen>

@@ -25,8 +25,20 @@ function LandingMark(): ReactNode {
   return (
     <>
       {width === 0 || height === 0
-        ? <View testID="landing" className="absolute rounded-full bg-action" style={{ left: x - LINE / 2, top: y - LINE / 2, width: width + LINE, height: height + LINE }} />
-        : <View testID="landing" className="absolute z-10 rounded-lg border-2 border-dashed border-action" style={{ left: x, top: y, width, height }} />}
+        ? (
+            <View
+              testID="landing"
+              className="absolute rounded-full bg-action"
+              style={{ left: x - LINE / 2, top: y - LINE / 2, width: width + LINE, height: height + LINE }}
+            />
+          )
+        : (
+            <View
+              testID="landing"
+              className="absolute z-10 rounded-lg border-2 border-dashed border-action"
+              style={{ left: x, top: y, width, height }}
+            />
+          )}
       {landing.label !== undefined && (
         <View className="absolute inset-x-2 z-10 flex-row" style={{ top: Math.max(0, y - 64) }}>
           <View className="shrink" style={{ width: Math.max(0, x + width / 2 - 64) }} />
@@ -43,7 +55,13 @@ function LiftedCard({ corner }: { corner: SharedValue<Point> }): ReactNode {
   return source && (
     <Animated.View style={[{ position: 'absolute', width: source.width }, style]}>
       <Pop from={1.1}>
-        <View testID="lifted" className="rounded-xl bg-raised opacity-85 shadow-xl outline outline-action" style={{ height: source.height }}>{source.card}</View>
+        <View
+          testID="lifted"
+          className="rounded-xl bg-raised opacity-85 shadow-xl outline outline-action"
+          style={{ height: source.height }}
+        >
+          {source.card}
+        </View>
       </Pop>
     </Animated.View>
   );

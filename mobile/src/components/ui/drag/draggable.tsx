@@ -16,7 +16,13 @@ export function Draggable({ id, className = '', children, ...props }: ViewProps 
     return false;
   };
   return (
-    <View ref={ref} collapsable={false} className={`${className} ${isLifted ? 'opacity-30' : ''}`} onStartShouldSetResponderCapture={noteTouch} {...props}>
+    <View
+      ref={ref}
+      collapsable={false}
+      className={`${className} ${isLifted ? 'opacity-30' : ''}`}
+      onStartShouldSetResponderCapture={noteTouch}
+      {...props}
+    >
       {children}
     </View>
   );
