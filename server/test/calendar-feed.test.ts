@@ -95,3 +95,11 @@ it('keeps its address out of the log, even when a request for it fails', async (
   expect(world.logLines.join('')).toContain('/calendar-feed/:key/pora.ics');
   expect(world.logLines.join('')).not.toContain(url.split('/').at(-2));
 });
+
+it('limits unknown keys by the caller’s address', async () => {
+  const headers = { 'X-Forwarded-For': '203.0.113.77' };
+  const statuses = [];
+  for (let count = 0; count <= 300; count++)
+    statuses.push((await world.call(`GET /calendar-feed/unknown${count}/pora.ics`, { headers })).status);
+  expect(statuses.slice(-2)).toEqual([404, 429]);
+});
