@@ -110,12 +110,12 @@ export function ListsScreen(): ReactNode {
     <Screen
       title={t('lists.title')}
       subtitle={t('lists.openTasks', { count: open })}
-      actions={[<HeaderLink key="search" to="search" />, <IconButton
-        key="new"
-        icon="add"
-        label={t('lists.new')}
-        onPress={() => setCreating('tasks')}
-      />]}
+      actions={(
+        <>
+          <HeaderLink to="search" />
+          <IconButton icon="add" label={t('lists.new')} onPress={() => setCreating('tasks')} />
+        </>
+      )}
     >
       <DragArea>
         <SectionedList sections={sections} Item={ListRow} padding={LIST_PADDING} footer={<TagsAndTrash />} />

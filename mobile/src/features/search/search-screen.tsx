@@ -44,7 +44,10 @@ function SearchBox({ filters, children }: { filters: Filters; children: ReactNod
   }, [planner]);
 
   const isAsked = text.trim() !== '' || filters.statuses.length + filters.priorities.length > 0;
-  const answer = useMemo(() => ({ found: isAsked ? searchTasks(planner, { text, ...filters }) : [], subject: JSON.stringify([text, filters]) }), [isAsked, planner, text, filters]);
+  const answer = useMemo(() => ({
+    found: isAsked ? searchTasks(planner, { text, ...filters }) : [],
+    subject: JSON.stringify([text, filters]),
+  }), [isAsked, planner, text, filters]);
   // The count follows each key at once. The rows come next, and the next key interrupts them.
   const listed = useDeferredValue(answer);
   return (

@@ -91,7 +91,9 @@ export function RepeatSheet({ task, onClose }: { task: Task; onClose: () => void
     else if (unit !== repeat?.unit)
       change({ ...patternFrom(unit, due), every: 1, fromDone: repeat?.fromDone ?? false, until: repeat?.until ?? null });
   };
-  const next = repeat && upcomingOccurrences(repeat, { due: task.dueDate ?? today, today }, 3).map(day => `${formatDay(day, 'weekdayShort')} ${shortDay(day, today)}`).join(' · ');
+  const next = repeat && upcomingOccurrences(repeat, { due: task.dueDate ?? today, today }, 3)
+    .map(day => `${formatDay(day, 'weekdayShort')} ${shortDay(day, today)}`)
+    .join(' · ');
 
   return (
     <Sheet label={t('repeat.title')} footer={<Button label={t('common.done')} onPress={onClose} />} onClose={onClose}>

@@ -39,7 +39,9 @@ export function toggleDone(task: Task): void {
 export function reschedule(task: Task, deadline: Deadline): void {
   if (deadline.dueDate === task.dueDate && deadline.dueTime === task.dueTime)
     return;
-  const moved = deadline.dueDate === null ? i18n.t(task.repeatRule === null ? 'task.deadlineRemoved' : 'task.repeatRemoved') : i18n.t('task.rescheduled', { when: deadlineText(deadline, useClock.getState().day) });
+  const moved = deadline.dueDate === null
+    ? i18n.t(task.repeatRule === null ? 'task.deadlineRemoved' : 'task.repeatRemoved')
+    : i18n.t('task.rescheduled', { when: deadlineText(deadline, useClock.getState().day) });
   const held = heldText(currentPlanner(), { ...task, ...deadline });
   saveWithUndo(setDeadline(task, deadline), held ? `${moved}\n${held}` : moved);
 }

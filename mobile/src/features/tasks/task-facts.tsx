@@ -46,6 +46,9 @@ export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactN
     return subtasks.length > 0 && `${subtasks.filter(each => !isOpen(each)).length}/${subtasks.length}`;
   });
   const earliest = task.dueDate === null ? 0 : Math.max(0, ...task.reminderOffsets);
+  const place: Fact | false = parentTitle
+    ? { icon: 'return-down-forward-outline', text: parentTitle }
+    : !list.isInbox && { icon: `${listIcon(list)}-outline`, text: listName(list) };
 
   const candidates: (Fact | false | '' | null | undefined)[] = [
     known !== 'column' && task.status === 'doing' && { icon: 'play-circle-outline', text: i18n.t('status.doing'), tone: 'info' },
@@ -54,7 +57,7 @@ export function TaskFacts({ task, known }: { task: Task; known: Known }): ReactN
     earliest > 0 && { icon: 'notifications-outline', text: spanText(earliest) },
     task.repeatRule && { icon: 'repeat-outline', text: shortRepeatText(task.repeatRule) },
     progress && { icon: 'checkmark-done-outline', text: progress },
-    known !== 'list' && known !== 'column' && (parentTitle ? { icon: 'return-down-forward-outline', text: parentTitle } : !list.isInbox && { icon: `${listIcon(list)}-outline`, text: listName(list) }),
+    known !== 'list' && known !== 'column' && place,
     tags && { text: tags, tone: 'done' },
   ];
   const facts = candidates.filter(fact => !!fact);

@@ -21,6 +21,7 @@ import { LIST_PADDING, Screen } from '@/features/shell/screen';
 import { taskItem, TaskRow } from '@/features/tasks/task-row';
 import { useDoneSection } from '@/features/tasks/use-done-section';
 import { formatDay } from '@/lib/date-text';
+import { useFirstFrame } from '@/lib/use-first-frame';
 import { useClock } from '@/store/clock';
 import { useListedPlanner } from '@/store/listed-planner';
 
@@ -66,6 +67,7 @@ export function TodayScreen(): ReactNode {
   const now = useClock();
   const { overdue, due, important, done } = planDay(planner, now);
   const left = overdue.length + due.length + important.length;
+  const streak = useFirstFrame() ? 0 : taskStreak(planner, now.day);
   const moveOverdue = (): void => void saveWithUndo(moveToToday(overdue, now), t('today.moved', { count: overdue.length }));
 
   const sections: Section[] = [
@@ -84,7 +86,7 @@ export function TodayScreen(): ReactNode {
   const header = (
     <>
       <Notices />
-      {left + done.length > 0 && <Progress done={done.length} total={left + done.length} streak={taskStreak(planner, now.day)} />}
+      {left + done.length > 0 && <Progress done={done.length} total={left + done.length} streak={streak} />}
       {left === 0 && <NothingLeft state={planner.task.size === 0 ? 'first' : emptyState} />}
     </>
   );

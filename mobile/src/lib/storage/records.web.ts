@@ -1,8 +1,9 @@
-// In a browser MMKV is localStorage, whose five million characters are too few for years of records.
 import type { SyncRecord } from '@pora/core/model/records';
 import type { RecordStorage } from '@pora/core/sync/device-storage';
 import type { IDBPDatabase } from 'idb';
 import { keyOf } from '@pora/core/model/changes';
+// In a browser MMKV is localStorage, whose five million characters are too few for years of records.
+import { ENTITIES } from '@pora/core/model/records';
 import { unstoredPart } from '@pora/core/sync/device-storage';
 import { openDB, unwrap } from 'idb';
 
@@ -22,11 +23,19 @@ function connect(): Promise<IDBPDatabase<Schema>> {
   });
 }
 
+/** Every key, in parts by the first digit of the id, so that one part is parsed while the browser reads the next. */
+function keyRanges(): IDBKeyRange[] {
+  const edges = ['', '4', '8', 'c'];
+  return ENTITIES.flatMap(entity => edges.map((edge, index) => IDBKeyRange.bound(`${entity}:${edge}`, `${entity}:${edges[index + 1] ?? '~'}`, false, true)));
+}
+
 export const recordStorage: RecordStorage = {
   async load() {
     const tx = (await connect()).transaction(STORES);
-    const [cursor = 0, json] = await Promise.all([tx.objectStore('position').get('cursor'), tx.objectStore('records').getAll()]);
-    return { cursor, records: json.map(text => JSON.parse(text) as SyncRecord) };
+    const read = async (range: IDBKeyRange): Promise<SyncRecord[]> =>
+      (await tx.objectStore('records').getAll(range)).map(text => JSON.parse(text) as SyncRecord);
+    const [cursor = 0, ...parts] = await Promise.all([tx.objectStore('position').get('cursor'), ...keyRanges().map(read)]);
+    return { cursor, records: parts.flat() };
   },
   async save(page) {
     const tx = (await connect()).transaction(STORES, 'readwrite');
