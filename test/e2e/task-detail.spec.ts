@@ -90,7 +90,7 @@ test('pasted lines become a subtask each, and a subtask leads back to its parent
 });
 
 test('a swipe down from the title’s row closes the sheet', async ({ app, page }) => {
-  await app.button('Close').click({ trial: true });
+  await expect.poll(async () => (await app.button('Close').boundingBox()).y).toBe(48);
   await page.mouse.move(150, 70);
   await page.mouse.down();
   await page.mouse.move(150, 700, { steps: 10 });

@@ -7,7 +7,12 @@ globalThis.expo.uuidv4 = randomUUID;
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { createElement, Fragment } = jest.requireActual('react');
+  // The library's own stand-in leaves out the handle, which holds a sheet's title and Close.
+  const sheet = ({ handleComponent, children }) => createElement(Fragment, null, createElement(handleComponent), children);
+  return { __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock'), default: sheet };
+});
 jest.mock('react-native-nitro-modules', () => ({}));
 
 // Only Metro compiles the styles.

@@ -16,8 +16,7 @@ export function dropUnsentChanges(): void {
 
 /** Changes left by another user are dropped; this user's own are kept, to be sent now. */
 export function openDeviceStorage(userId: string): DeviceStorage {
-  const storedFormat = values.get('formatVersion');
-  if ((storedFormat ?? 0) > FORMAT_VERSION)
+  if ((values.get('formatVersion') ?? 0) > FORMAT_VERSION)
     throw new Error('This device\'s copy was written by a newer version of Pora');
   values.set('formatVersion', FORMAT_VERSION);
   if (values.get('outboxOwner') !== userId) {
@@ -26,8 +25,7 @@ export function openDeviceStorage(userId: string): DeviceStorage {
       throw new Error('This device has no room left');
   }
   return {
-    // A device that has never stored anything can ask the server at once.
-    records: storedFormat === undefined ? { ...recordStorage, load: async () => ({ cursor: 0, records: [] }) } : recordStorage,
+    records: recordStorage,
     outbox,
     refused,
     clockOffset: { get: () => values.get('clockOffset') ?? 0, set: ms => values.set('clockOffset', ms) },
