@@ -90,6 +90,14 @@ export const LEGS: Record<string, (visit: Visit) => Promise<void>> = {
   },
 };
 
+const UNTIL_STILL = `document.fonts.ready.then(() => new Promise((resolve) => {
+  let timer = setTimeout(resolve, 400);
+  new MutationObserver(() => {
+    clearTimeout(timer);
+    timer = setTimeout(resolve, 400);
+  }).observe(document.body, { subtree: true, childList: true, attributes: true });
+}))`;
+
 /** Calls `onStop` at each screen and sheet of a leg, once it has stopped moving. */
 export async function walk(app: App, { leg, language = 'en' }, onStop: (name: string) => Promise<unknown>) {
   const strings = JSON.parse(readFileSync(new URL(`../../mobile/src/translations/${language}.json`, import.meta.url), 'utf8'));
@@ -101,10 +109,8 @@ export async function walk(app: App, { leg, language = 'en' }, onStop: (name: st
     row: key => app.button(new RegExp(`^${t(key)}(,|$)`)).click(),
     async look(name) {
       await app.page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
-      const sheet = app.page.locator('dialog').last();
-      const top = await sheet.count() > 0 ? sheet : app.page.getByRole('main').last();
-      await top.getByRole('heading').or(top.getByRole('textbox')).first().click({ trial: true });
-      await app.page.evaluate(async () => void await document.fonts.ready);
+      await app.page.getByRole('heading').first().waitFor();
+      await app.page.evaluate(UNTIL_STILL);
       await onStop(name);
     },
   });
