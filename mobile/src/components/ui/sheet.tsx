@@ -2,7 +2,7 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import type { OverlayProps } from './top-layer';
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
 import { createContext, use, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -13,7 +13,7 @@ import { Overlay } from './overlay';
 import { Text } from './text';
 import { useIsWide } from './use-is-wide';
 
-const OPENING = { duration: 180 };
+const OPENING_MS = 180;
 /** With a title of one line, until it has been measured. */
 const HANDLE_HEIGHT = 76;
 /** So much of the screen stays in sight above the tallest sheet. */
@@ -40,6 +40,7 @@ function Handle(): ReactNode {
 
 function BottomFrame({ tall, top, onClose, children }: FrameProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const opening = useBottomSheetTimingConfigs({ duration: OPENING_MS });
   const sheet = useRef<BottomSheet>(null);
   const [room, setRoom] = useState(useWindowDimensions().height);
   const [handleHeight, setHandleHeight] = useState(HANDLE_HEIGHT);
@@ -47,7 +48,7 @@ function BottomFrame({ tall, top, onClose, children }: FrameProps): ReactNode {
   const afterSwipeDown = (): void => {
     onClose();
     // If it is still mounted by then, its owner is asking a question first.
-    setTimeout(() => sheet.current?.expand(), OPENING.duration);
+    setTimeout(() => sheet.current?.expand(), OPENING_MS);
   };
   return (
     <View pointerEvents="box-none" className="flex-1" onLayout={event => setRoom(event.nativeEvent.layout.height)}>
@@ -59,7 +60,7 @@ function BottomFrame({ tall, top, onClose, children }: FrameProps): ReactNode {
           accessibilityLabel={null}
           enablePanDownToClose
           enableContentPanningGesture={false}
-          animationConfigs={OPENING}
+          animationConfigs={opening}
           backgroundComponent={Surface}
           handleComponent={Handle}
           onClose={afterSwipeDown}
