@@ -3,7 +3,7 @@ import type { TextInputProps } from 'react-native';
 import type { TextVariant } from './text';
 import type { Tone } from './tones';
 import { Text, TextInput } from 'react-native';
-import { typography } from './text';
+import { typeScale } from './text';
 import { TONES } from './tones';
 import { useAutoFocus } from './use-auto-focus';
 
@@ -35,7 +35,7 @@ export function GrowingInput({ label, value, runs, variant, onSubmit, ...props }
       maxFontSizeMultiplier={2}
       placeholderTextColorClassName="accent-muted"
       cursorColorClassName="accent-action"
-      className={`min-h-11 px-0 py-2.5 text-ink ${typography({ variant })}`}
+      className={`min-h-11 px-0 py-2.5 text-ink ${typeScale({ variant })}`}
       onSubmitEditing={() => onSubmit?.()}
       {...props}
       {...focus}

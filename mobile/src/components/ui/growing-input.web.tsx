@@ -3,7 +3,7 @@ import type { TextInputKeyPressEvent } from 'react-native';
 import type { GrowingInputProps } from './growing-input';
 import { useEffect, useLayoutEffect } from 'react';
 import { Text, TextInput, View } from 'react-native';
-import { typography } from './text';
+import { typeScale } from './text';
 import { TONES } from './tones';
 import { useAutoFocus } from './use-auto-focus';
 
@@ -22,7 +22,7 @@ export function GrowingInput({ label, value, runs, variant, onSubmit, ...props }
       document.activeElement?.scrollIntoView({ block: 'nearest' });
   }, [focus.ref, value]);
 
-  const text = `py-2.5 ${typography({ variant })}`;
+  const text = `py-2.5 ${typeScale({ variant })}`;
   const submitOnEnter = (event: TextInputKeyPressEvent): void => {
     const { key, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
     if (onSubmit && key === 'Enter' && !isComposing) {

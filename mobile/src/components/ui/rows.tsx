@@ -76,7 +76,7 @@ export function InfoRow({ children, ...content }: RowContent & { children?: Reac
 /** A row that opens something. Children replace its chevron. */
 export function Row({ label, icon, tone, labelTone, detail, value, valueTone, children, className = '', ...props }: RowContent & TouchableProps): ReactNode {
   return (
-    <Touchable aria-label={[label, value, detail].filter(Boolean).join(', ')} className={`${ROW} ${className}`} {...props}>
+    <Touchable aria-label={[label, value, detail].filter(Boolean).join(', ')} className={`${ROW} web:hover:bg-raised ${className}`} {...props}>
       <RowBody {...{ label, icon, tone, labelTone, detail, value, valueTone }} />
       {children ?? <Icon name="chevron-forward" tone="muted" size={16} />}
     </Touchable>
@@ -91,7 +91,7 @@ export function ChoiceRow({ checked, role = 'radio', ...props }: RowContent & To
   return <Row role={role} aria-checked={checked} {...props}><View className="w-5">{checked && <Icon name="checkmark" tone="action" />}</View></Row>;
 }
 
-export function SectionLabel({ title, tone = 'muted', children }: { title: string; tone?: Tone; children?: ReactNode }): ReactNode {
+export function SectionTitle({ title, tone = 'muted', children }: { title: string; tone?: Tone; children?: ReactNode }): ReactNode {
   return (
     <View className="mt-2 -mb-1 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 pl-1">
       <Text role="heading" aria-level={2} variant="label" tone={tone} className="shrink py-2">{title}</Text>

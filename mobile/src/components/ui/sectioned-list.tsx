@@ -10,7 +10,7 @@ import { useFirstFrame } from '@/lib/use-first-frame';
 import { Draggable } from './drag/draggable';
 import { nearestGap } from './drag/nearest-gap';
 import { useDropZone } from './drag/use-drop-zone';
-import { RowSlice, SectionLabel } from './rows';
+import { RowSlice, SectionTitle } from './rows';
 import { WebListCell } from './web-list-cell';
 
 export type Section = {
@@ -117,7 +117,7 @@ export function SectionedList({ sections, Item, look = 'rows', columns = 1, padd
         keyExtractor={entry => entry.key}
         getItemType={entry => entry.position < 0 ? 'title' : 'item'}
         renderItem={({ item: { key, section, position } }) => position < 0
-          ? <SectionLabel title={section.title ?? ''} tone={section.tone}>{section.action}</SectionLabel>
+          ? <SectionTitle title={section.title ?? ''} tone={section.tone}>{section.action}</SectionTitle>
           : (
               <Cell
                 Item={section.Item ?? Item}

@@ -6,7 +6,7 @@ import { Text as NativeText } from 'react-native';
 import { tv } from 'tailwind-variants/lite';
 import { TONES } from './tones';
 
-export const typography = tv({
+export const typeScale = tv({
   variants: {
     variant: {
       brand: 'font-bold text-brand tracking-tight',
@@ -26,7 +26,7 @@ export const typography = tv({
   defaultVariants: { variant: 'body' },
 });
 
-export type TextVariant = VariantProps<typeof typography>['variant'];
+export type TextVariant = VariantProps<typeof typeScale>['variant'];
 
 type Props = TextProps & { variant?: TextVariant; tone?: Tone };
 
@@ -34,7 +34,7 @@ export function Text({ variant, tone = 'ink', className = '', ...props }: Props)
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'tiny' ? 1.2 : 2}
-      className={`${typography({ variant })} ${TONES[tone].text} web:min-w-0 ${className}`}
+      className={`${typeScale({ variant })} ${TONES[tone].text} web:min-w-0 ${className}`}
       {...props}
     />
   );

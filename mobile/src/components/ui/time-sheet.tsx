@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatHour, formatTime } from '@/lib/date-text';
 import { Button } from './button';
 import { OptionGrid } from './option-grid';
-import { SectionLabel } from './rows';
+import { SectionTitle } from './rows';
 import { Sheet } from './sheet';
 import { Stepper } from './stepper';
 import { Text } from './text';
@@ -40,9 +40,9 @@ export function TimeSheet({ label, value, suggested = '09:00', onChange, onClose
       <Stepper lessLabel={t('time.minuteEarlier')} moreLabel={t('time.minuteLater')} onStep={step => setMinutes((minutes + step + DAY) % DAY)}>
         <Text variant="title" tone="action">{formatTime(timeFrom(minutes))}</Text>
       </Stepper>
-      <SectionLabel title={t('time.hour')} />
+      <SectionTitle title={t('time.hour')} />
       <OptionGrid label={t('time.hour')} columns={6} options={HOURS} chosen={hour} onPress={next => setMinutes(next * 60 + minutes % 60)} />
-      <SectionLabel title={t('time.minutes')} />
+      <SectionTitle title={t('time.minutes')} />
       <OptionGrid label={t('time.minutes')} columns={6} options={MINUTES} chosen={minutes % 60} onPress={next => setMinutes(hour * 60 + next)} />
     </Sheet>
   );

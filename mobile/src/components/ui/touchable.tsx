@@ -24,7 +24,7 @@ function spaceBarProps({ role, onPress }: TouchableProps): object | undefined {
 
 /** Everything that can be pressed is built on this, so it has a role and shows the press. */
 export function Touchable(props: TouchableProps): ReactNode {
-  const feedback = props.disabled ? 'opacity-40' : 'active:opacity-60 web:not-active:hover:opacity-85';
+  const feedback = props.disabled ? 'opacity-40' : 'active:opacity-60 web:hover:brightness-97 web:dark:hover:brightness-115';
   return (
     <Pressable
       role="button"

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { useDropZone, useScroller } from '@/components/ui/drag/use-drop-zone';
 import { EmptyState } from '@/components/ui/empty-state';
 import { dayMark, DayNumber, MonthGrid, monthGridDays } from '@/components/ui/month-grid';
-import { Card, Row, SectionLabel } from '@/components/ui/rows';
+import { Card, Row, SectionTitle } from '@/components/ui/rows';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { TONES } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
@@ -113,7 +113,7 @@ export function MonthView(selection: Selection): ReactNode {
   const header = (
     <>
       {!isBeside && <MonthCard {...props} />}
-      <SectionLabel title={formatDay(props.selected, 'full')} />
+      <SectionTitle title={formatDay(props.selected, 'full')} />
     </>
   );
   const empty = (

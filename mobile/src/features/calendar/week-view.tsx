@@ -45,7 +45,7 @@ export function WeekView({ days, onOpenDay }: { days: Day[]; onOpenDay: (day: Da
         ))}
       </View>
       <View ref={allDayZone} collapsable={false} role="group" aria-label={t('dates.allDay')} className="min-h-11 flex-row border-b border-hairline">
-        <Text variant="tiny" tone="muted" className="pt-1 pr-1.5 pl-2 text-right" style={{ width: GUTTER }}>{t('dates.allDay')}</Text>
+        <Text variant="tiny" tone="muted" className="pt-1 pr-1.5 text-right" style={{ width: GUTTER }}>{t('dates.allDay')}</Text>
         {week.map(({ day, tasks }) => (
           <View key={day} className="flex-1 pb-0.5">
             <Touchable

@@ -4,7 +4,7 @@ import { LIMITS } from '@pora/core/model/limits';
 import { useTranslation } from 'react-i18next';
 import { WeekdayPicker } from '@/components/ui/option-grid';
 import { OptionalTimeRow } from '@/components/ui/optional-time-row';
-import { RowGroup, SectionLabel } from '@/components/ui/rows';
+import { RowGroup, SectionTitle } from '@/components/ui/rows';
 import { NamedRecordSheet } from '@/features/pickers/named-record-sheet';
 import { heldDailyText } from '@/features/tasks/quiet-hours-text';
 import { WEEK } from '@/lib/date-text';
@@ -27,7 +27,7 @@ export function HabitEditor({ habit, onClose }: { habit?: Habit; onClose: () => 
     >
       {({ weekdays, reminderTime }, change) => (
         <>
-          <SectionLabel title={t('dates.daysOfWeek')} />
+          <SectionTitle title={t('dates.daysOfWeek')} />
           <WeekdayPicker value={weekdaysIn(weekdays)} onChange={days => change({ weekdays: maskOf(days) })} />
           <RowGroup className="mt-4">
             <OptionalTimeRow

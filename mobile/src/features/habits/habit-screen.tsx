@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Figures } from '@/components/ui/figures';
 import { MonthPager } from '@/components/ui/month-grid';
-import { Row, RowGroup, SectionLabel } from '@/components/ui/rows';
+import { Row, RowGroup, SectionTitle } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { saveWithUndo } from '@/features/shell/save';
@@ -66,7 +66,7 @@ function HabitDetail({ habit }: { habit: Habit }): ReactNode {
           { label: t('habits.daysDone'), value: [...checksOf(planner, id).values()].filter(isLive).length, tone: 'done' },
         ]}
         />
-        <SectionLabel title={t('habits.history')} />
+        <SectionTitle title={t('habits.history')} />
         <MonthPager month={today} renderDay={day => <HistoryDay habit={habit} day={day} checked={isChecked(planner, id, day)} />} />
         <RowGroup className="mt-5">
           <Row

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui/chip';
 import { Figures } from '@/components/ui/figures';
-import { Footnote, InfoRow, RowGroup, SectionLabel } from '@/components/ui/rows';
+import { Footnote, InfoRow, RowGroup, SectionTitle } from '@/components/ui/rows';
 
 export const SOURCE_NAMES: Record<ImportReport['source'], string> = { todoist: 'Todoist', ticktick: 'TickTick', pora: 'Pora' };
 
@@ -15,12 +15,12 @@ export function ReportView({ fileName, report }: { fileName: string; report: Imp
   return (
     <>
       <RowGroup><InfoRow icon="document-text-outline" label={fileName} detail={SOURCE_NAMES[source]} /></RowGroup>
-      <SectionLabel title={t('import.new')} />
+      <SectionTitle title={t('import.new')} />
       <Figures figures={COUNTED.filter(name => name === 'tasks' || counts[name] > 0).map(name => ({ label: t(`import.counts.${name}`), value: counts[name] }))} />
       {alreadyImported > 0 && <Footnote>{t('import.already', { count: alreadyImported })}</Footnote>}
       {notices.length > 0 && (
         <>
-          <SectionLabel title={t('import.adjusted')} />
+          <SectionTitle title={t('import.adjusted')} />
           <RowGroup>
             {notices.map(({ code, count, message, examples }) => (
               <InfoRow

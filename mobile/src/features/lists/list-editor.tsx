@@ -6,7 +6,7 @@ import { CATEGORY_KINDS } from '@pora/core/model/records';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, IconTile } from '@/components/ui/icon';
-import { RowGroup, SectionLabel } from '@/components/ui/rows';
+import { RowGroup, SectionTitle } from '@/components/ui/rows';
 import { Segmented } from '@/components/ui/segmented';
 import { SheetRow } from '@/components/ui/sheet-row';
 import { TONES } from '@/components/ui/tones';
@@ -83,16 +83,16 @@ export function ListEditor({ list, kind = 'tasks', onClose }: { list?: Category;
     >
       {(look, change) => (
         <>
-          <SectionLabel title={t('lists.kindLabel')} />
+          <SectionTitle title={t('lists.kindLabel')} />
           <Segmented
             label={t('lists.kindLabel')}
             options={CATEGORY_KINDS.map(value => ({ value, label: t(`lists.kind.${value}`) }))}
             value={look.kind}
             onChange={next => change({ kind: next })}
           />
-          <SectionLabel title={t('lists.colour')} />
+          <SectionTitle title={t('lists.colour')} />
           <ColourPicker look={look} onChange={change} />
-          <SectionLabel title={t('lists.icon')} />
+          <SectionTitle title={t('lists.icon')} />
           <IconPicker look={look} onChange={change} />
           {list && (
             <RowGroup className="mt-4">

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui/button';
 import { Chip, ChipWrap } from '@/components/ui/chip';
 import { DragArea } from '@/components/ui/drag/drag-area';
-import { Row, RowGroup, SectionLabel } from '@/components/ui/rows';
+import { Row, RowGroup, SectionTitle } from '@/components/ui/rows';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { Text } from '@/components/ui/text';
 import { AddButton } from '@/features/quick-add/add-button';
@@ -53,7 +53,7 @@ function TagsAndTrash(): ReactNode {
   const trashed = trashedTasks(planner).length;
   return (
     <>
-      <SectionLabel title={t('tags.title')} />
+      <SectionTitle title={t('tags.title')} />
       {tags.length === 0 && <Text variant="detail" tone="muted" className="px-1">{t('tags.none')}</Text>}
       <ChipWrap>
         {tags.slice(0, shown).map(({ tag, openCount }) => (

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { ChipStrip, ToggleChip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
-import { SectionLabel } from '@/components/ui/rows';
+import { SectionTitle } from '@/components/ui/rows';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { TextField } from '@/components/ui/text-field';
 import { LIST_PADDING, Screen } from '@/features/shell/screen';
@@ -68,7 +68,7 @@ function SearchBox({ filters, children }: { filters: Filters; children: ReactNod
       </View>
       {children}
       {answer.found.length > 0
-        ? <View aria-live="polite" className="px-5"><SectionLabel title={t('search.found', { count: answer.found.length })} /></View>
+        ? <View aria-live="polite" className="px-5"><SectionTitle title={t('search.found', { count: answer.found.length })} /></View>
         : (
             <EmptyState
               icon="search"

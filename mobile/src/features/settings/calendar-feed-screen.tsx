@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { Card, Footnote, RowGroup, SectionLabel, SwitchRow } from '@/components/ui/rows';
+import { Card, Footnote, RowGroup, SectionTitle, SwitchRow } from '@/components/ui/rows';
 import { SheetRow } from '@/components/ui/sheet-row';
 import { Text } from '@/components/ui/text';
 import { copyText } from '@/features/shell/copy-text';
@@ -26,7 +26,7 @@ function FeedSettings({ url }: CalendarFeed): ReactNode {
       <Footnote>{t('feed.hint')}</Footnote>
       {url !== null && (
         <>
-          <SectionLabel title={t('feed.address')} />
+          <SectionTitle title={t('feed.address')} />
           <Card className="gap-3 p-3.5">
             <Text selectable variant="detail">{url}</Text>
             <Button icon="copy-outline" label={t('common.copy')} onPress={() => copyText(url)} />

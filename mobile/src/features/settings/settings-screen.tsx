@@ -3,7 +3,7 @@ import { settingsOf, userOf } from '@pora/core/model/planner';
 import { LANGUAGES, THEMES } from '@pora/core/model/records';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '@/components/ui/choice-sheet';
-import { RowGroup, SectionLabel, SwitchRow } from '@/components/ui/rows';
+import { RowGroup, SectionTitle, SwitchRow } from '@/components/ui/rows';
 import { SheetRow } from '@/components/ui/sheet-row';
 import { Notices } from '@/features/shell/notices';
 import { Screen, ScreenScroll } from '@/features/shell/screen';
@@ -69,13 +69,13 @@ export function SettingsScreen(): ReactNode {
     <Screen nested title={t('settings.title')} subtitle={displayName}>
       <ScreenScroll>
         <Notices />
-        <SectionLabel title={t('settings.messages')} />
+        <SectionTitle title={t('settings.messages')} />
         <MessagesSection />
-        <SectionLabel title={t('settings.general')} />
+        <SectionTitle title={t('settings.general')} />
         <GeneralSection />
-        <SectionLabel title={t('settings.data')} />
+        <SectionTitle title={t('settings.data')} />
         <DataSection />
-        <SectionLabel title={t('settings.account')} />
+        <SectionTitle title={t('settings.account')} />
         <AccountSection />
       </ScreenScroll>
     </Screen>

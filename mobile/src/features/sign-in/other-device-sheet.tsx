@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { QrCode } from '@/components/ui/qr-code';
-import { Footnote, SectionLabel } from '@/components/ui/rows';
+import { Footnote, SectionTitle } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -20,7 +20,7 @@ function MailForm({ signIn }: { signIn: SignIn }): ReactNode {
   const send = (): void => void signIn.requestLink(address).then(() => setSentTo(address), () => setSentTo(undefined));
   return (
     <>
-      <SectionLabel title={t('welcome.byMail')} />
+      <SectionTitle title={t('welcome.byMail')} />
       <TextField
         icon="mail-outline"
         label={t('welcome.email')}

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Figures } from '@/components/ui/figures';
-import { Card, SectionLabel } from '@/components/ui/rows';
+import { Card, SectionTitle } from '@/components/ui/rows';
 import { Segmented } from '@/components/ui/segmented';
 import { SummaryCard } from '@/features/assistant/summary-card';
 import { useAiEnabled } from '@/features/assistant/use-assistant';
@@ -45,7 +45,7 @@ export function StatsScreen(): ReactNode {
           { label: t('stats.streak'), value: taskStreak(planner, today), tone: 'warn' },
         ]}
         />
-        <SectionLabel title={t('stats.perDay')} />
+        <SectionTitle title={t('stats.perDay')} />
         <Card className="p-3.5">
           {completed > 0 ? <BarChart days={days} /> : (
             <EmptyState icon="stats-chart" title={t('stats.empty')}>

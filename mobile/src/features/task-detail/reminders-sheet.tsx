@@ -10,7 +10,7 @@ import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ChoiceRow, Footnote, RowGroup, SectionLabel, SwitchRow } from '@/components/ui/rows';
+import { ChoiceRow, Footnote, RowGroup, SectionTitle, SwitchRow } from '@/components/ui/rows';
 import { Segmented } from '@/components/ui/segmented';
 import { Sheet } from '@/components/ui/sheet';
 import { showFailure } from '@/components/ui/toast';
@@ -72,7 +72,7 @@ function ReminderOptions({ task, dueDate }: { task: Task; dueDate: Day }): React
           />
         ))}
       </RowGroup>
-      <SectionLabel title={t('reminders.nag')} />
+      <SectionTitle title={t('reminders.nag')} />
       <Segmented
         label={t('reminders.nag')}
         options={nagOptions}

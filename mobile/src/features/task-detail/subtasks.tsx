@@ -2,7 +2,7 @@ import type { Task } from '@pora/core/model/records';
 import type { ReactNode } from 'react';
 import { isOpen, subtasksOf } from '@pora/core/tasks/queries';
 import { useTranslation } from 'react-i18next';
-import { RowGroup, SectionLabel } from '@/components/ui/rows';
+import { RowGroup, SectionTitle } from '@/components/ui/rows';
 import { BreakIntoSteps } from '@/features/assistant/break-into-steps';
 import { AddItemField } from '@/features/tasks/add-item-field';
 import { TaskRow } from '@/features/tasks/task-row';
@@ -14,7 +14,7 @@ export function Subtasks({ task }: { task: Task }): ReactNode {
   const progress = subtasks.length > 0 ? ` · ${subtasks.filter(each => !isOpen(each)).length}/${subtasks.length}` : '';
   return (
     <>
-      <SectionLabel title={t('task.subtasks') + progress}><BreakIntoSteps task={task} /></SectionLabel>
+      <SectionTitle title={t('task.subtasks') + progress}><BreakIntoSteps task={task} /></SectionTitle>
       <RowGroup>
         {subtasks.map(subtask => <TaskRow key={subtask.id} task={subtask} known="list" />)}
         <AddItemField label={t('task.addSubtask')} fields={{ parentId: task.id, categoryId: task.categoryId }} />

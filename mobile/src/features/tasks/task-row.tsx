@@ -42,7 +42,7 @@ export function TaskRow({ task, known }: { task: Task; known?: Known }): ReactNo
   return (
     <View className="flex-row">
       <TaskCheck task={task} shape={known ? undefined : 'box'} className="w-11 pl-2" />
-      <Touchable className="min-h-13 flex-1 flex-row items-center gap-2 rounded-2xl py-2.5 pr-3.5 pl-2" onPress={() => openTask(task.id)}>
+      <Touchable className="min-h-13 flex-1 flex-row items-center gap-2 rounded-2xl py-2.5 pr-3.5 pl-2 web:hover:bg-raised" onPress={() => openTask(task.id)}>
         <View className="flex-1">
           <TaskTitle task={task} />
           {known && <TaskFacts task={task} known={known} />}
