@@ -66,6 +66,7 @@ async function* inPieces({ db }: Deps, owner: { id: string; timeZone: string }, 
       .from(tasks)
       // `is true` keeps PostgreSQL off the index of dated tasks, all of which it would read.
       .where(and(isOwnedAmong('task', id, listIn('ids')), sql`(${isListed}) is true`))
+      .orderBy(dueDate, dueTime, tasks.sortIndex)
       .execute({ userId: owner.id, ids: taskIds.slice(start, start + EVENTS_A_PIECE) });
     yield eventsText(dated.map(task => eventOf(task, owner.timeZone)));
   }
