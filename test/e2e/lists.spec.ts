@@ -18,6 +18,8 @@ test('makes a checklist and takes one item after another', async ({ app }) => {
   await app.tab('Lists');
   await app.press('New list');
   await app.field('Name').fill('Groceries');
+  // The field has the focus from the start, which must not lift the sheet off the bottom of the screen.
+  await expect.poll(async () => (await app.button('Create').boundingBox()).y).toBe(844 - 20 - 52);
   await app.choose('Checklist');
   await app.press('Create');
   await app.row('Groceries').click();

@@ -50,8 +50,9 @@ function BottomFrame({ tall, top, onClose, children }: FrameProps): ReactNode {
     // If it is still mounted by then, its owner is asking a question first.
     setTimeout(() => sheet.current?.expand(), OPENING_MS);
   };
+  // Clipped, or a browser would scroll the frame to reach a focused field that is still sliding in, and leave it so.
   return (
-    <View pointerEvents="box-none" className="flex-1" onLayout={event => setRoom(event.nativeEvent.layout.height)}>
+    <View pointerEvents="box-none" className="flex-1 web:*:overflow-clip!" onLayout={event => setRoom(event.nativeEvent.layout.height)}>
       <HandleContext value={{ children: top, onLayout: event => setHandleHeight(event.nativeEvent.layout.height) }}>
         <BottomSheet
           ref={sheet}

@@ -3,12 +3,6 @@ import type { OverlayProps } from './top-layer';
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { createPortal } from 'react-dom';
 
-/** To reach a focused field in a sheet that is still sliding in, a browser scrolls the sheet's frame and leaves it so. */
-function undoFrameScroll({ target }: Event): void {
-  if (target instanceof HTMLDivElement && target.scrollTop !== 0 && getComputedStyle(target).overflowY === 'hidden')
-    target.scrollTop = 0;
-}
-
 /** A phone's keyboard shrinks the window, and the sheet follows a moment later. */
 function keepFocusInSight(): void {
   setTimeout(() => document.activeElement?.scrollIntoView({ block: 'nearest' }), 300);
@@ -30,7 +24,6 @@ function Opener({ onClose, isRoute }: Pick<OverlayProps, 'onClose' | 'isRoute'>)
     dialog.addEventListener('cancel', event => close(event), options);
     // A browser may refuse to let a dialog stay open, though its owner is asking a question first.
     dialog.addEventListener('close', () => dialog.show(), options);
-    dialog.addEventListener('scroll', undoFrameScroll, options);
     window.addEventListener('resize', () => keepFocusInSight(), { signal: listening.signal });
     if (!isRoute)
       window.addEventListener('popstate', event => close(event), options);
