@@ -6,7 +6,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { useFirstFrame } from '@/lib/use-first-frame';
+import { useFirstFrame } from '@/lib/next-frame';
 import { Draggable } from './drag/draggable';
 import { nearestGap } from './drag/nearest-gap';
 import { useDropZone } from './drag/use-drop-zone';

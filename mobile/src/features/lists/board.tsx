@@ -18,7 +18,7 @@ import { openQuickAdd } from '@/features/quick-add/quick-add-state';
 import { changeStatus, openTask } from '@/features/tasks/task-actions';
 import { PriorityFlag, TaskFacts } from '@/features/tasks/task-facts';
 import { taskItem, TaskTitle } from '@/features/tasks/task-row';
-import { useFirstFrame } from '@/lib/use-first-frame';
+import { useFirstFrame } from '@/lib/next-frame';
 import { currentPlanner } from '@/store/planner-store';
 
 const COLUMN_PADDING = { paddingHorizontal: 8, paddingBottom: 72 };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { PRIORITIES, STATUSES } from '@pora/core/model/records';
 import { searchIndex, searchTasks } from '@pora/core/search/search-tasks';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
@@ -14,6 +14,7 @@ import { SectionedList } from '@/components/ui/sectioned-list';
 import { TextField } from '@/components/ui/text-field';
 import { LIST_PADDING, Screen } from '@/features/shell/screen';
 import { FullTaskItem } from '@/features/tasks/task-row';
+import { useFrameLater } from '@/lib/next-frame';
 import { toggled } from '@/lib/toggled';
 import { useListedPlanner } from '@/store/listed-planner';
 
@@ -48,8 +49,8 @@ function SearchBox({ filters, children }: { filters: Filters; children: ReactNod
     found: isAsked ? searchTasks(planner, { text, ...filters }) : [],
     subject: JSON.stringify([text, filters]),
   }), [isAsked, planner, text, filters]);
-  // The count follows each key at once. The rows come next, and the next key interrupts them.
-  const listed = useDeferredValue(answer);
+  // The count follows each key at once. The rows come in the next frame.
+  const listed = useFrameLater(answer);
   return (
     <>
       <View className="px-5 pb-1">

@@ -20,7 +20,7 @@ import { save, saveWithUndo } from '@/features/shell/save';
 import { goBack } from '@/features/shell/screen';
 import { changeStatus } from '@/features/tasks/task-actions';
 import { TaskCheck } from '@/features/tasks/task-row';
-import { useFirstFrame } from '@/lib/use-first-frame';
+import { useFirstFrame } from '@/lib/next-frame';
 import { serverNow, usePlanner } from '@/store/planner-store';
 import { AutosavedText } from './autosaved-text';
 import { Subtasks } from './subtasks';

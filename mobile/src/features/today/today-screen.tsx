@@ -21,7 +21,7 @@ import { LIST_PADDING, Screen } from '@/features/shell/screen';
 import { taskItem, TaskRow } from '@/features/tasks/task-row';
 import { useDoneSection } from '@/features/tasks/use-done-section';
 import { formatDay } from '@/lib/date-text';
-import { useFirstFrame } from '@/lib/use-first-frame';
+import { useFirstFrame } from '@/lib/next-frame';
 import { useClock } from '@/store/clock';
 import { useListedPlanner } from '@/store/listed-planner';
 
